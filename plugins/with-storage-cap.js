@@ -1,0 +1,15 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+/**
+ * Android caps AsyncStorage at 6 MB, which a school year of sessions would fill.
+ * @type {import('expo/config-plugins').ConfigPlugin<{ megabytes: number }>}
+ */
+module.exports = (config, { megabytes }) =>
+  withGradleProperties(config, (gradle) => {
+    gradle.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(megabytes),
+    );
+    return gradle;
+  });
