@@ -1,0 +1,95 @@
+import { classNames } from '@/rules/players';
+
+import type { LiveService } from './live';
+import type { PlayerService } from './players';
+import type { SessionService } from './sessions';
+import type { SetupService } from './setups';
+import type { Storage } from './storage/storage';
+
+export type Erasure =
+  { of: 'class'; className: string } | { of: 'player'; playerId: string } | { of: 'everything' };
+
+/** The changes that reach across players, sessions and setups. */
+export interface SchoolYearService {
+  renameClass(from: string, to: string): void;
+  /** What an erasure would remove. An open session counts among the sessions. */
+  extentOf(erasure: Erasure): { players: number; sessions: number };
+  erase(erasure: Erasure): Promise<boolean>;
+}
+
+interface Entities {
+  players: PlayerService;
+  sessions: SessionService;
+  live: LiveService;
+  setups: SetupService;
+}
+
+export function createSchoolYear(
+  storage: Storage,
+  { players, sessions, live, setups }: Entities,
+): SchoolYearService {
+  function sessionOwners(): string[] {
+    const open = live.state.getState();
+    return [...sessions.state.getState(), ...(open ? [open] : [])].map(({ playerId }) => playerId);
+  }
+
+  function playerIdsOf(erasure: Erasure): Set<string> {
+    const all = players.state.getState();
+    switch (erasure.of) {
+      case 'player':
+        return new Set([erasure.playerId]);
+      case 'class':
+        return new Set(
+          all.filter(({ className }) => className === erasure.className).map(({ id }) => id),
+        );
+      case 'everything':
+        // A session may outlive a list of players that cannot be read.
+        return new Set([...all.map(({ id }) => id), ...sessionOwners()]);
+    }
+  }
+
+  // Players go after their sessions, so that an erasure cut short can be asked for again.
+  async function writeWithout(ids: ReadonlySet<string>): Promise<void> {
+    await sessions.writeWithout(({ playerId }) => ids.has(playerId));
+
+    const open = live.state.getState();
+    if (open && ids.has(open.playerId)) live.discard();
+    if (!live.state.getState()) await live.flush();
+
+    players.forget(ids);
+    await players.flush();
+
+    const remaining = classNames(players.state.getState());
+    setups.replaceClasses((className) => remaining.find((name) => name === className));
+    await setups.flush();
+  }
+
+  async function removeUnreadable(): Promise<void> {
+    for (const { key } of storage.unreadable.getState()) await storage.write(key, undefined);
+    storage.unreadable.setState([], true);
+  }
+
+  return {
+    renameClass(from, to) {
+      players.renameClass(from, to);
+      setups.replaceClasses((className) => (className === from ? to : className));
+    },
+    extentOf(erasure) {
+      const ids = playerIdsOf(erasure);
+      return {
+        players: players.state.getState().filter(({ id }) => ids.has(id)).length,
+        sessions: sessionOwners().filter((id) => ids.has(id)).length,
+      };
+    },
+    async erase(erasure) {
+      const ids = playerIdsOf(erasure);
+      const erased = await storage.queue.run(`erase ${JSON.stringify(erasure)}`, async () => {
+        await writeWithout(ids);
+        if (erasure.of === 'everything') await removeUnreadable();
+      });
+      // There may now be room for what a full store refused.
+      if (erased) await storage.queue.retry();
+      return erased;
+    },
+  };
+}

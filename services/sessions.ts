@@ -1,0 +1,126 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { scoreBall, type Impact } from '@/rules/impacts';
+import { inDateOrder, summarise, type OpenSession, type Session } from '@/rules/session';
+import { ballCount } from '@/rules/tally';
+
+import { uniqueById } from './ids';
+import type { PlayerService } from './players';
+import { impactOwnersAmong, impactsKey, partKey } from './storage/keys';
+import { ballsSchema, encodeBalls } from './storage/schemas/balls';
+import { encodeSessionPage, sessionPageSchema } from './storage/schemas/session-page';
+import type { Storage } from './storage/storage';
+
+const SESSIONS_PER_PAGE = 200;
+
+/** Saved sessions. Here memory changes after the write, so all that is listed is truly stored. */
+export interface SessionService {
+  /** Newest first. */
+  state: StoreApi<readonly Session[]>;
+  /** Rejects when the balls cannot be read. */
+  loadImpacts(session: Session): Promise<Impact[]>;
+  move(id: string, playerId: string): Promise<boolean>;
+  remove(id: string): Promise<boolean>;
+  /** For a task of the write queue. */
+  writeNew(finished: OpenSession): Promise<void>;
+  /** For a task of the write queue. */
+  writeWithout(unwanted: (session: Session) => boolean): Promise<void>;
+}
+
+export async function openSessions(
+  storage: Storage,
+  players: PlayerService,
+): Promise<SessionService> {
+  const { readable, nextPart } = await storage.readParts('sessions', sessionPageSchema);
+  const pages = new Map(readable.map(({ part, value }) => [part, value]));
+  const state = createStore<readonly Session[]>(() =>
+    inDateOrder(uniqueById([...pages.values()].flat())).reverse(),
+  );
+  /** Sessions that no page lists, but whose impacts may still be stored. */
+  const strays = new Set<string>();
+
+  async function writePage(part: number, sessions: readonly Session[]): Promise<void> {
+    const page = sessions.length > 0 ? encodeSessionPage(sessions) : undefined;
+    await storage.write(partKey('sessions', part), page);
+    pages.set(part, sessions);
+  }
+
+  async function removeStrays(): Promise<void> {
+    for (const id of strays) {
+      await storage.write(impactsKey(id), undefined);
+      strays.delete(id);
+    }
+  }
+
+  function pageWithRoom(): [number, readonly Session[]] {
+    const [part, sessions] = [...pages].at(-1) ?? [nextPart, []];
+    return sessions.length < SESSIONS_PER_PAGE
+      ? [part, sessions]
+      : [Math.max(part + 1, nextPart), []];
+  }
+
+  async function writeNew(finished: OpenSession): Promise<void> {
+    const saved: Session = { ...summarise(finished), state: 'saved' };
+    await players.flush();
+    strays.add(saved.id);
+    await storage.write(impactsKey(saved.id), encodeBalls(finished.impacts));
+    const [part, sessions] = pageWithRoom();
+    await writePage(part, [...sessions, saved]);
+    strays.delete(saved.id);
+
+    const later = state.getState().filter(({ startedAt }) => startedAt > saved.startedAt);
+    state.setState(later.concat(saved, state.getState().slice(later.length)), true);
+  }
+
+  async function writeWithout(unwanted: (session: Session) => boolean): Promise<void> {
+    try {
+      for (const [part, sessions] of pages) {
+        if (!sessions.some(unwanted)) continue;
+        await writePage(
+          part,
+          sessions.filter((session) => !unwanted(session)),
+        );
+        for (const { id } of sessions.filter(unwanted)) strays.add(id);
+      }
+    } finally {
+      state.setState((all) => all.filter(({ id }) => !strays.has(id)), true);
+    }
+    await removeStrays();
+  }
+
+  async function writeMoved(id: string, playerId: string): Promise<void> {
+    const moved = (sessions: readonly Session[]): Session[] =>
+      sessions.map((session) => (session.id === id ? { ...session, playerId } : session));
+    await players.flush();
+    for (const [part, sessions] of pages) {
+      if (sessions.some((session) => session.id === id)) await writePage(part, moved(sessions));
+    }
+    state.setState(moved, true);
+  }
+
+  async function loadImpacts(session: Session): Promise<Impact[]> {
+    const balls = await storage.read(impactsKey(session.id), ballsSchema);
+    if (balls.length !== ballCount(session))
+      throw new Error(`Session ${session.id} has lost balls`);
+    return balls.map((ball, index) => scoreBall(session, ball, index));
+  }
+
+  // A kill between two writes can leave impacts behind. Those of an unreadable page look the same.
+  const owners = impactOwnersAmong(storage.keysAtLaunch);
+  const allPagesRead = storage.unreadable.getState().every(({ holds }) => holds !== 'sessions');
+  if (allPagesRead && owners.length !== state.getState().length) {
+    for (const id of owners) strays.add(id);
+    for (const { id } of state.getState()) strays.delete(id);
+    void storage.queue.run('strays', removeStrays);
+  }
+
+  return {
+    state,
+    loadImpacts,
+    writeNew,
+    writeWithout,
+    move: (id, playerId) => storage.queue.run(`correct ${id}`, () => writeMoved(id, playerId)),
+    remove: (id) =>
+      storage.queue.run(`correct ${id}`, () => writeWithout((session) => session.id === id)),
+  };
+}
