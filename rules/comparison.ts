@@ -1,7 +1,7 @@
 import { changeBetween } from './numbers';
 import { inDateOrder, type Conditions, type Session } from './session';
 import { sameFormat, type Format } from './setup';
-import { scoreOf } from './tally';
+import { ballCount, missCount, scoreOf } from './tally';
 import { bonusOf, sizeOf, zonesOf, type ZoneConfig } from './zones';
 
 export const METRICS = ['score', 'ratio'] as const;
@@ -9,7 +9,7 @@ export type Metric = (typeof METRICS)[number];
 
 const ZONE_ASPECTS = ['zones', 'bonuses', 'coefficients'] as const;
 type ZoneAspect = (typeof ZONE_ASPECTS)[number];
-export type Aspect = 'mode' | 'duration' | ZoneAspect | 'layers';
+export type Aspect = 'mode' | 'duration' | 'timePlayed' | ZoneAspect | 'layers';
 
 // Only what is in play counts: the size of a zone that is off changes nothing.
 const IN_PLAY: Record<ZoneAspect, (config: ZoneConfig) => unknown> = {
@@ -31,12 +31,39 @@ export const sameSettings = (a: Conditions, b: Conditions): boolean =>
   settingDifferences(a, b).length === 0;
 
 /** What keeps two sessions of one scorer from being compared. */
-export function differences(a: Conditions, b: Conditions): Aspect[] {
-  return [
-    ...(a.mode === b.mode ? [] : ['mode' as const]),
-    ...(a.durationSec === b.durationSec ? [] : ['duration' as const]),
-    ...settingDifferences(a, b),
-  ];
+export function differences(a: Session, b: Session): Aspect[] {
+  const aspects: Aspect[] = [];
+  if (a.mode !== b.mode) aspects.push('mode');
+  if (a.durationSec !== b.durationSec) aspects.push('duration');
+  else if (a.elapsedSec !== b.elapsedSec && metricOf(a) === 'score') aspects.push('timePlayed');
+  return [...aspects, ...settingDifferences(a, b)];
+}
+
+const FIGURES = ['score', 'ratio', 'balls', 'misses'] as const;
+
+interface ComparedFigure {
+  name: (typeof FIGURES)[number];
+  from?: number;
+  to?: number;
+  change?: number;
+}
+
+export function compareFigures(a: Session, b: Session): ComparedFigure[] {
+  const read = {
+    score: scoreOf,
+    ratio: ({ ratio }: Session) => ratio,
+    balls: ballCount,
+    misses: missCount,
+  };
+  return FIGURES.map((name) => {
+    const [from, to] = [read[name](a), read[name](b)];
+    return {
+      name,
+      from,
+      to,
+      change: from === undefined || to === undefined ? undefined : changeBetween(from, to),
+    };
+  });
 }
 
 export const metricOf = ({ mode }: Format): Metric => (mode === 'ratio' ? 'ratio' : 'score');

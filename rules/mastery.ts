@@ -25,9 +25,21 @@ export function readThreshold(typed: string): number | undefined {
   return value > 0 && value <= 100 ? value : undefined;
 }
 
-export function asThresholds([low, middle, high]: readonly (number | undefined)[]):
-  Thresholds | undefined {
-  return low && middle && high && low < middle && middle < high ? [low, middle, high] : undefined;
+type TypedThresholds = readonly (number | undefined)[];
+
+export function thresholdFault(
+  values: TypedThresholds,
+  index: number,
+): 'notPercent' | 'notRising' | undefined {
+  const value = values[index];
+  if (value === undefined) return 'notPercent';
+  return value <= (values[index - 1] ?? 0) ? 'notRising' : undefined;
+}
+
+export function asThresholds(values: TypedThresholds): Thresholds | undefined {
+  const [low, middle, high] = values;
+  const sound = values.every((_, index) => !thresholdFault(values, index));
+  return sound && low && middle && high ? [low, middle, high] : undefined;
 }
 
 /** From one player's sessions in one group, in date order. */

@@ -18,6 +18,8 @@ export interface ProgressPoint {
   settingsChanged: boolean;
 }
 
+export const TREND_FIGURES = ['first', 'latest', 'best'] as const;
+
 export interface Trend {
   values: readonly number[];
   first: number;

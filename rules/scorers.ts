@@ -13,8 +13,8 @@ interface Scorer {
   layers: readonly Layer[];
 }
 
-export const isScorer = (value: unknown): value is ScorerType =>
-  SCORERS.some((scorer) => scorer === value);
+export const asScorer = (value: unknown): ScorerType | undefined =>
+  SCORERS.find((scorer) => scorer === value);
 
 export const isMiss = (kind: ImpactKind): boolean => kind === 'out' || kind === 'smashLost';
 

@@ -49,3 +49,14 @@ export function tallyOf(scorerType: ScorerType, impacts: readonly Impact[]): Tal
   }
   return { ...tally, ratio: percent(ratioCounts(tally)) };
 }
+
+export function subtotalOf(
+  scorerType: ScorerType,
+  impacts: readonly Impact[],
+  kinds: readonly ImpactKind[],
+): Tally {
+  return tallyOf(
+    scorerType,
+    impacts.filter(({ kind }) => kinds.includes(kind)),
+  );
+}

@@ -1,0 +1,32 @@
+// Hermes has no plural rules of its own.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n } from 'i18next';
+
+import type { Language } from '@/rules/language';
+
+import { en } from './en';
+import { fr } from './fr';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function createTranslator(language: Language): i18n {
+  const translator = createInstance();
+  // Screen readers in a browser take their voice from the page's language.
+  translator.on('languageChanged', (changed) => {
+    if (typeof document !== 'undefined') document.documentElement.lang = changed;
+  });
+  void translator.init({
+    lng: language,
+    resources: { en: { translation: en }, fr: { translation: fr } },
+    initAsync: false,
+    showSupportNotice: false,
+    // React already shows every value as plain text.
+    interpolation: { escapeValue: false },
+  });
+  return translator;
+}

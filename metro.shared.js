@@ -1,0 +1,19 @@
+const { join } = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** The same bundler set-up for the production entry and for those in dev/. */
+exports.createMetroConfig = (projectRoot) => {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
+  // A module is evaluated when first used, which shortens the start.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return withNativeWind(config, {
+    input: join(__dirname, 'global.css'),
+    configPath: join(__dirname, 'tailwind.config.ts'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};
