@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TouchShield } from '@/components/ui/TouchShield';
+
+/** Keeps every screen clear of the system bars, the notch and the keyboard. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background-0">
+      <View
+        className="flex-1"
+        style={{ marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left }}
+      >
+        <TouchShield>{children}</TouchShield>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useScreenShape } from '@/hooks/useScreenShape';
+
+/** Side by side on a wide screen, one above the other otherwise. */
+export function Columns({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
+  const { wide } = useScreenShape();
+  const column = wide ? 'flex-1 gap-2' : 'gap-2';
+  return (
+    <View className={wide ? 'flex-row items-start gap-4' : 'gap-2'}>
+      <View className={column}>{first}</View>
+      <View className={column}>{second}</View>
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { CARD } from '@/components/ui/Card';
+import { Hint, Text } from '@/components/ui/Text';
+import { useWords } from '@/hooks/useWords';
+import type { Range } from '@/rules/numbers';
+
+interface StepperProps {
+  label: string;
+  hint?: string;
+  value: number;
+  range: Range;
+  show: (value: number) => string;
+  onChange: (value: number) => void;
+  testID: string;
+}
+
+export function Stepper({
+  label,
+  hint,
+  value,
+  range,
+  show,
+  onChange,
+  testID,
+}: StepperProps): ReactElement {
+  const { t } = useWords();
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      className={`${CARD} flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1 py-2 pl-4 pr-2`}
+    >
+      <View className="min-w-[5.5rem] flex-1">
+        <Text variant="strong">{label}</Text>
+        {hint !== undefined && <Hint>{hint}</Hint>}
+      </View>
+      <View className="flex-row items-center">
+        <Button
+          iconOnly
+          icon="remove"
+          label={t('action.decrease', { label })}
+          disabled={value <= range.min}
+          onPress={() => onChange(value - range.step)}
+          testID={`${testID}-minus`}
+        />
+        <Text
+          variant="heading"
+          aria-live="polite"
+          testID={testID}
+          className="min-w-[3.75rem] text-center"
+        >
+          {show(value)}
+        </Text>
+        <Button
+          iconOnly
+          icon="add"
+          label={t('action.increase', { label })}
+          disabled={value >= range.max}
+          onPress={() => onChange(value + range.step)}
+          testID={`${testID}-plus`}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+
+import type { Projection } from './projection';
+
+/** Takes all the room it can, and gives a diagram the most of it that keeps its proportions. */
+export function FitTable({
+  projection,
+  children,
+}: {
+  projection: Projection;
+  children: ReactNode;
+}): ReactElement {
+  const [room, onLayout] = useMeasuredSize();
+  const proportion = projection.width / projection.height;
+  return (
+    <View onLayout={onLayout} testID="table-room" className="flex-1 items-center justify-center">
+      {room && (
+        <View
+          className="absolute"
+          style={{ width: Math.min(room.width, room.height * proportion) }}
+        >
+          {children}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { useWords } from '@/hooks/useWords';
+import type { Layer } from '@/rules/scorers';
+import { toggleLayer } from '@/rules/setup';
+
+import { MarkIcon } from './MarkIcon';
+
+interface LayerChipsProps {
+  offered: readonly Layer[];
+  chosen: readonly Layer[];
+  atLeast: number;
+  onChange: (layers: Layer[]) => void;
+}
+
+export function LayerChips({ offered, chosen, atLeast, onChange }: LayerChipsProps): ReactElement {
+  const { t } = useWords();
+  return (
+    <View
+      role="group"
+      aria-label={t('setup.layers')}
+      className="-my-1 flex-row flex-wrap gap-x-1.5"
+    >
+      {offered.map((layer) => {
+        const toggled = toggleLayer(chosen, layer);
+        return (
+          <Chip
+            key={layer}
+            role="checkbox"
+            label={t(`layer.${layer}`)}
+            leading={<MarkIcon kind={layer} />}
+            checked={chosen.includes(layer)}
+            disabled={toggled.length < atLeast}
+            onPress={() => onChange(toggled)}
+            testID={`layer-${layer}`}
+          />
+        );
+      })}
+    </View>
+  );
+}
