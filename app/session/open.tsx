@@ -1,0 +1,31 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+
+import type { StackScreen } from '@/app/routes';
+import { useOpenSession } from '@/hooks/useOpenSession';
+import type { ScorerType } from '@/rules/scorers';
+
+import { Live } from './live';
+import { UnsavedResults } from './results';
+
+/** One route follows the open session's state, so no way back leads to a stale Live or Results. */
+export function OpenSessionScreen({ navigation }: StackScreen<'OpenSession'>): ReactNode {
+  const config = useOpenSession(({ configSnapshot }) => configSnapshot);
+  const finished = useOpenSession((session) => session.state === 'finished' && session);
+  const nextScorer = useRef<ScorerType>(undefined);
+
+  useEffect(() => {
+    if (config) return;
+    if (nextScorer.current) navigation.replace('Setup', { scorer: nextScorer.current });
+    else navigation.popTo('Tabs', { screen: 'Home' });
+  }, [config, navigation]);
+
+  if (finished)
+    return (
+      <UnsavedResults
+        open={finished}
+        onSaving={(next) => (nextScorer.current = next)}
+        onBack={navigation.goBack}
+      />
+    );
+  return config && <Live config={config} />;
+}

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Columns } from '@/components/layout/Columns';
+import { Notice } from '@/components/shared/Notice';
+import type { LoadedImpacts } from '@/hooks/useImpacts';
+import { useScreenShape } from '@/hooks/useScreenShape';
+import { useWords } from '@/hooks/useWords';
+import type { Session } from '@/rules/session';
+
+import { Headline } from './Headline';
+import { InWords } from './InWords';
+import { KindTotals } from './KindTotals';
+import { Misses } from './Misses';
+import { ResultMap } from './ResultMap';
+
+interface SessionReportProps {
+  session: Session;
+  impacts: LoadedImpacts;
+  /** What can be done with the session. */
+  children?: ReactNode;
+}
+
+export function SessionReport({
+  session,
+  impacts: loaded,
+  children,
+}: SessionReportProps): ReactElement {
+  const { t } = useWords();
+  const { wide } = useScreenShape();
+  const impacts = typeof loaded === 'string' ? undefined : loaded;
+  const map =
+    loaded === 'unreadable' ? (
+      <Notice tone="error" message={t('results.ballsUnreadable')} />
+    ) : (
+      <ResultMap session={session} impacts={impacts ?? []} />
+    );
+
+  return (
+    <Columns
+      first={
+        <>
+          <Headline session={session} />
+          {impacts && <InWords scorer={session.scorerType} impacts={impacts} />}
+          {!wide && map}
+          <KindTotals session={session} impacts={impacts} />
+          <Misses placement={session.placement} />
+          {children}
+        </>
+      }
+      second={wide && map}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BallMap } from '@/components/table/BallMap';
+import { Card } from '@/components/ui/Card';
+import { Hint, Text } from '@/components/ui/Text';
+import { useImpacts } from '@/hooks/useImpacts';
+import { usePlayer } from '@/hooks/usePlayers';
+import { useWords } from '@/hooks/useWords';
+import { NO_VALUE } from '@/i18n/formats';
+import { compareFigures } from '@/rules/comparison';
+import type { Session } from '@/rules/session';
+
+import { Comparability } from './Comparability';
+
+function Side({ letter, session }: { letter: string; session: Session }): ReactElement {
+  const { t, say } = useWords();
+  const player = usePlayer(session.playerId);
+  const impacts = useImpacts(session);
+  return (
+    <View className="flex-1 justify-between gap-1">
+      <View>
+        <Text variant="strong">{`${letter} · ${say.player(player)}`}</Text>
+        <Hint>{say.moment(session.startedAt)}</Hint>
+      </View>
+      {impacts === 'unreadable' ? (
+        <Hint tone="error">{t('results.ballsUnreadable')}</Hint>
+      ) : (
+        <BallMap config={session.configSnapshot} impacts={impacts === 'loading' ? [] : impacts} />
+      )}
+    </View>
+  );
+}
+
+function Line({
+  label,
+  cells,
+  testID,
+}: {
+  label: string;
+  cells: string[];
+  testID?: string;
+}): ReactElement {
+  return (
+    <View testID={testID} className="flex-row flex-wrap items-center justify-end">
+      <Hint className="min-w-[4rem] flex-1">{label}</Hint>
+      <View className="min-w-[10.5rem] flex-[3] flex-row">
+        {cells.map((cell, column) => (
+          <Text key={column} variant="label" className="flex-1 text-right">
+            {cell}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function SideBySide({ earlier, later }: { earlier: Session; later: Session }): ReactElement {
+  const { t, say } = useWords();
+  return (
+    <>
+      <Card className="gap-2">
+        <Line label="" cells={['A', 'B', 'B − A']} />
+        {compareFigures(earlier, later).map(({ name, from, to, change }) => {
+          const metric = name === 'ratio' ? name : 'score';
+          return (
+            <Line
+              key={name}
+              testID={`compare-${name}`}
+              label={name === 'score' ? say.metric(later.scorerType, name) : t(`figure.${name}`)}
+              cells={[
+                say.value(metric, from),
+                say.value(metric, to),
+                change === undefined ? NO_VALUE : say.change(metric, change),
+              ]}
+            />
+          );
+        })}
+      </Card>
+      <Comparability earlier={earlier} later={later} />
+      <View className="flex-row gap-2">
+        <Side letter="A" session={earlier} />
+        <Side letter="B" session={later} />
+      </View>
+    </>
+  );
+}
