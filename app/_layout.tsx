@@ -1,0 +1,69 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
+
+import { colors } from '@/constants/colors';
+import { useServices } from '@/hooks/useServices';
+
+import { AppTabs } from './(tabs)/_layout';
+import { FeedbackScreen } from './feedback';
+import { PasteClassScreen } from './players/paste';
+import { linking, type StackRoutes } from './routes';
+import { CompareScreen } from './session/compare';
+import { OpenSessionScreen } from './session/open';
+import { SavedSessionScreen } from './session/saved';
+import { SetupScreen } from './session/setup';
+import { ZonesScreen } from './zones';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const theme: Theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary[600],
+    background: colors.background[50],
+    border: colors.outline[100],
+  },
+};
+
+// Recent iOS swipes back from anywhere, which would fight the taps and the handles.
+const NO_SWIPE_BACK = { gestureEnabled: false };
+
+export function AppStack({ startAtHome }: { startAtHome: boolean }): ReactElement {
+  const { live } = useServices();
+  // A session left open comes before whatever the URL asks for.
+  const [initialState] = useState((): InitialState | undefined => {
+    if (startAtHome) return { routes: [{ name: 'Tabs' }] };
+    return live.state.getState() && { routes: [{ name: 'Tabs' }, { name: 'OpenSession' }] };
+  });
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" getComponent={() => AppTabs} />
+        <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
+        <Stack.Screen name="Zones" getComponent={() => ZonesScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen
+          name="OpenSession"
+          getComponent={() => OpenSessionScreen}
+          options={{ ...NO_SWIPE_BACK, animation: 'none' }}
+        />
+        <Stack.Screen name="SavedSession" getComponent={() => SavedSessionScreen} />
+        <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
+        <Stack.Screen name="PasteClass" getComponent={() => PasteClassScreen} />
+        <Stack.Screen name="Feedback" getComponent={() => FeedbackScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

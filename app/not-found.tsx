@@ -1,0 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Trouble } from '@/components/shared/Trouble';
+
+import type { StackScreen } from './routes';
+
+/** For a URL that names an unknown scorer or session. */
+export function NotFound(): ReactElement {
+  const navigation = useNavigation<StackScreen<'Tabs'>['navigation']>();
+  return <Trouble cause="notFound" onWayOut={() => navigation.popTo('Tabs', { screen: 'Home' })} />;
+}

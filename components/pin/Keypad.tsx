@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Grid } from '@/components/layout/Grid';
+import { Button } from '@/components/ui/Button';
+import { Hint } from '@/components/ui/Text';
+import { useScreenShape } from '@/hooks/useScreenShape';
+import { useWords } from '@/hooks/useWords';
+import { PIN_LENGTH } from '@/rules/pin';
+
+interface KeypadProps {
+  prompt: string;
+  /** Shown in place of the prompt. */
+  error?: string;
+  disabled?: boolean;
+  onComplete: (pin: string) => void;
+}
+
+export function Keypad({ prompt, error, disabled, onComplete }: KeypadProps): ReactElement {
+  const { t } = useWords();
+  const { short, landscape } = useScreenShape();
+  const [typed, setTyped] = useState('');
+  const flat = short && landscape;
+
+  function type(digit: string): void {
+    const pin = typed + digit;
+    setTyped(pin.length < PIN_LENGTH ? pin : '');
+    if (pin.length === PIN_LENGTH) onComplete(pin);
+  }
+
+  const key = (digit: string): ReactElement => (
+    <Button
+      key={digit}
+      label={digit}
+      disabled={disabled}
+      onPress={() => type(digit)}
+      testID={`key-${digit}`}
+    />
+  );
+
+  return (
+    <View className="items-center gap-2">
+      <Hint
+        role={error ? 'alert' : undefined}
+        tone={error ? 'error' : 'muted'}
+        className="min-h-10 max-w-full text-center"
+      >
+        {error ?? prompt}
+      </Hint>
+      <View
+        accessible
+        role="img"
+        aria-label={t('pin.digitsTyped', { typed: typed.length, total: PIN_LENGTH })}
+        className="mb-2 flex-row gap-4"
+      >
+        {Array.from({ length: PIN_LENGTH }, (_, index) => (
+          <View
+            key={index}
+            className={`h-4 w-4 rounded-full border-2 border-primary-600 ${index < typed.length ? 'bg-primary-600' : 'bg-background-0'}`}
+          />
+        ))}
+      </View>
+      <View className={flat ? 'w-full' : 'w-full max-w-72'}>
+        <Grid columns={flat ? 6 : 3}>
+          {[...'123456789'].map(key)}
+          {!flat && <View />}
+          {key('0')}
+          <Button
+            iconOnly
+            icon="backspace"
+            variant="quiet"
+            label={t('pin.eraseDigit')}
+            onPress={() => setTyped(typed.slice(0, -1))}
+            className="self-center"
+          />
+        </Grid>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+
+import { FormDialog } from '@/components/shared/FormDialog';
+import { useBusyAction } from '@/hooks/useBusyAction';
+import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
+
+import { Keypad } from './Keypad';
+
+interface NewPinDialogProps {
+  onChosen: (recoveryCode: string) => void;
+  onCancel: () => void;
+}
+
+export function NewPinDialog({ onChosen, onCancel }: NewPinDialogProps): ReactElement {
+  const { t } = useWords();
+  const { pin } = useServices();
+  const [first, setFirst] = useState<string>();
+  const [fault, setFault] = useState<'mismatch' | 'notStored'>();
+  const [busy, run] = useBusyAction();
+
+  async function store(typed: string): Promise<void> {
+    const recoveryCode = await pin.choose(typed);
+    if (recoveryCode) onChosen(recoveryCode);
+    else setFault('notStored');
+  }
+
+  function enter(typed: string): void {
+    setFirst(first ? undefined : typed);
+    setFault(first && typed !== first ? 'mismatch' : undefined);
+    if (typed === first) run(() => store(typed));
+  }
+
+  return (
+    <FormDialog title={t('pin.title')} busy={busy} onCancel={onCancel}>
+      <Keypad
+        prompt={t(first ? 'pin.again' : 'pin.choose')}
+        error={fault && t(`pin.${fault}`)}
+        disabled={busy}
+        onComplete={enter}
+      />
+    </FormDialog>
+  );
+}

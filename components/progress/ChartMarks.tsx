@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { Path, Rect, Text } from 'react-native-svg';
+
+import { colors } from '@/constants/colors';
+import { fonts } from '@/constants/fonts';
+import type { Point } from '@/rules/table';
+
+// Shared by the chart and its legend.
+
+interface SessionDotProps extends Point {
+  radius: number;
+  hollow?: boolean;
+  square?: boolean;
+}
+
+export function SessionDot({ x, y, radius, hollow, square }: SessionDotProps): ReactElement {
+  const color = square ? colors.warning[800] : colors.primary[600];
+  return (
+    <Rect
+      x={x - radius}
+      y={y - radius}
+      width={2 * radius}
+      height={2 * radius}
+      rx={square ? 0 : radius}
+      fill={hollow ? colors.background[0] : color}
+      stroke={color}
+      strokeWidth={radius * 0.4}
+    />
+  );
+}
+
+export function SettingsRule({
+  x,
+  from,
+  to,
+}: {
+  x: number;
+  from: number;
+  to: number;
+}): ReactElement {
+  return (
+    <Path
+      d={`M${x} ${from}V${to}`}
+      stroke={colors.warning[800]}
+      strokeWidth={1.5}
+      strokeDasharray="4 3"
+    />
+  );
+}
+
+export function TrendLine({ through }: { through: readonly Point[] }): ReactElement {
+  const path = through.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x} ${y}`).join('');
+  return (
+    <Path
+      d={path}
+      fill="none"
+      stroke={colors.primary[600]}
+      strokeWidth={2}
+      strokeLinejoin="round"
+      strokeLinecap="round"
+    />
+  );
+}
+
+export function ChartLabel({
+  x,
+  y,
+  anchor = 'middle',
+  children,
+}: Point & { anchor?: 'middle' | 'end'; children: string }): ReactElement {
+  return (
+    <Text
+      x={x}
+      y={y}
+      textAnchor={anchor}
+      fontFamily={fonts.regular}
+      fontSize={12}
+      fill={colors.typography[700]}
+    >
+      {children}
+    </Text>
+  );
+}

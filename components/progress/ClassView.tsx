@@ -1,0 +1,125 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ListBody } from '@/components/layout/ListBody';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { ClassChips } from '@/components/players/ClassChips';
+import { ChipChoice } from '@/components/shared/ChipChoice';
+import { ScorerChips } from '@/components/shared/ScorerChips';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Hint, Text } from '@/components/ui/Text';
+import { useClassSessions } from '@/hooks/useClassSessions';
+import { useScreenShape } from '@/hooks/useScreenShape';
+import { useSetting } from '@/hooks/useSetting';
+import { useWords } from '@/hooks/useWords';
+import { classOverview, SORT_ORDERS, type SortOrder } from '@/rules/class-overview';
+import { metricOf } from '@/rules/comparison';
+import { groupsOf } from '@/rules/progress';
+import { SCORERS, type ScorerType } from '@/rules/scorers';
+
+import { GroupChips } from './GroupChips';
+import { PupilSummary } from './PupilSummary';
+import { ThresholdsForm } from './ThresholdsForm';
+import { UnitPlacement } from './UnitPlacement';
+
+interface ClassViewProps {
+  /** Scrolls away with the list. */
+  top: ReactNode;
+  wantedClass: string | undefined;
+  onClassChange: (className: string | undefined) => void;
+  /** By default, the scorer that the class played last. */
+  wantedScorer?: ScorerType;
+  onScorerChange: (scorer: ScorerType) => void;
+  onOpenPupil: (playerId: string, scorer: ScorerType) => void;
+}
+
+export function ClassView({
+  top,
+  wantedClass,
+  onClassChange,
+  wantedScorer,
+  onScorerChange,
+  onOpenPupil,
+}: ClassViewProps): ReactElement {
+  const { t, say } = useWords();
+  const { wide } = useScreenShape();
+  const { classes, hasClassless, className, pupils, sessions } = useClassSessions(wantedClass);
+  const [thresholds] = useSetting('thresholds');
+  const [groupKey, setGroupKey] = useState<string>();
+  const [order, setOrder] = useState<SortOrder>('name');
+  const [editingLevels, setEditingLevels] = useState(false);
+
+  const scorer = wantedScorer ?? sessions.at(-1)?.scorerType ?? SCORERS[0];
+  const ofScorer = sessions.filter(({ scorerType }) => scorerType === scorer);
+  const groups = groupsOf(ofScorer);
+  const group = groups.find(({ key }) => key === groupKey) ?? groups[0];
+  const overviews = classOverview(pupils, group, order);
+  const scored = overviews.filter((overview) => overview.sessions.length > 0).length;
+  const leftOut = ofScorer.length - (group?.sessions.length ?? 0);
+  const placement = group && <UnitPlacement group={group} />;
+
+  const header = (
+    <View className="gap-2 pb-2">
+      {top}
+      <ClassChips
+        classes={classes}
+        chosen={className}
+        onChoose={onClassChange}
+        otherwise={hasClassless ? t('players.noClass') : undefined}
+      />
+      <ScorerChips options={SCORERS} chosen={scorer} onChoose={onScorerChange} />
+      <Card className="gap-1" testID="class-summary">
+        <View className="flex-row flex-wrap items-center justify-end gap-2">
+          <View className="min-w-[9rem] flex-1">
+            <Text variant="strong">{group ? say.format(group) : t('classView.noSessions')}</Text>
+            <Hint>{t('classView.scored', { scored, count: pupils.length })}</Hint>
+          </View>
+          <Button
+            label={t('mastery.button')}
+            onPress={() => setEditingLevels(true)}
+            testID="edit-levels"
+          />
+        </View>
+        {leftOut > 0 && <Hint>{t('classView.leftOut', { count: leftOut })}</Hint>}
+        {group && <GroupChips groups={groups} chosen={group} onChoose={setGroupKey} />}
+      </Card>
+      <ChipChoice
+        label={t('classView.sortBy')}
+        options={SORT_ORDERS}
+        chosen={order}
+        nameOf={(option) => t(`classView.order.${option}`)}
+        onChoose={setOrder}
+      />
+    </View>
+  );
+
+  return (
+    <View className="w-full max-w-page flex-1 flex-row self-center">
+      <View className="flex-[4]">
+        <ListBody
+          data={overviews}
+          keyExtractor={({ player }) => player.id}
+          initialNumToRender={4}
+          ListHeaderComponent={header}
+          ListFooterComponent={wide ? undefined : placement}
+          renderItem={({ item }) => (
+            <PupilSummary
+              overview={item}
+              scorer={scorer}
+              metric={group ? metricOf(group) : 'score'}
+              thresholds={thresholds[scorer]}
+              onPress={() => onOpenPupil(item.player.id, scorer)}
+            />
+          )}
+        />
+      </View>
+      {wide && placement && (
+        <View className="flex-[3]">
+          <ScrollBody>{placement}</ScrollBody>
+        </View>
+      )}
+      {editingLevels && <ThresholdsForm scorer={scorer} onClose={() => setEditingLevels(false)} />}
+    </View>
+  );
+}

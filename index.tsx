@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+
+import { Rebond } from '@/app/root';
+import { createDevice } from '@/device/device';
+import { createFeedbackSender } from '@/device/feedback-sender';
+
+const device = {
+  ...createDevice(),
+  feedbackSender: createFeedbackSender(process.env.EXPO_PUBLIC_FEEDBACK_URL),
+};
+
+registerRootComponent(() => <Rebond device={device} />);
