@@ -1,3 +1,1 @@
-const { createMetroConfig } = require('./metro.shared');
-
-module.exports = createMetroConfig(__dirname);
+module.exports = require('./metro.shared').createMetroConfig(__dirname);

@@ -6,6 +6,8 @@ const { withNativeWind } = require('nativewind/metro');
 exports.createMetroConfig = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
+  // The address is compiled in, and Metro's cache would otherwise keep an earlier build's.
+  config.cacheVersion = process.env.EXPO_PUBLIC_FEEDBACK_URL ?? 'no-feedback-address';
   // A module is evaluated when first used, which shortens the start.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -1,0 +1,33 @@
+import { test as base, expect } from '@playwright/test';
+
+import { serveBuild } from './site';
+
+/** The address that `npm run test:build` compiles in. */
+export const FEEDBACK_URL = 'http://127.0.0.1:18417';
+
+// Chromium's own report of a request that a test made fail.
+const FAILED_REQUEST = /^Failed to load resource/;
+
+export const test = base.extend<{ complaints: string[] }, { site: string }>({
+  site: [
+    async ({}, provide) => provide(await serveBuild(process.env.WEB_BUILD ?? 'build/web')),
+    { scope: 'worker' },
+  ],
+  baseURL: ({ site }, provide) => provide(site),
+  /** Every test fails on a warning or an error in the console, unless it empties this list. */
+  complaints: [
+    async ({ context }, provide) => {
+      const complaints: string[] = [];
+      context.on('weberror', (failure) => complaints.push(failure.error().message));
+      context.on('console', (message) => {
+        const serious = ['warning', 'error'].includes(message.type());
+        if (serious && !FAILED_REQUEST.test(message.text())) complaints.push(message.text());
+      });
+      await provide(complaints);
+      expect(complaints).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };

@@ -1,0 +1,26 @@
+import { createReadStream, statSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { extname, join } from 'node:path';
+
+const TYPES: Record<string, string> = {
+  '.html': 'text/html',
+  '.js': 'text/javascript',
+  '.css': 'text/css',
+  '.wav': 'audio/wav',
+};
+
+/** Serves a web build on loopback as a host would: any unknown path gives the app. */
+export async function serveBuild(folder: string) {
+  const server = createServer((request, response) => {
+    const asked = join(folder, new URL(request.url ?? '/', 'http://localhost').pathname);
+    const file = statSync(asked, { throwIfNoEntry: false })?.isFile()
+      ? asked
+      : join(folder, 'index.html');
+    response.setHeader('content-type', TYPES[extname(file)] ?? 'application/octet-stream');
+    createReadStream(file).pipe(response);
+  });
+  await new Promise<void>((listening) => server.listen(0, '127.0.0.1', listening));
+  server.unref();
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
