@@ -11,8 +11,15 @@ export function createFeedbackSender(baseURL = ''): FeedbackSender | undefined {
   if (!SECURE_OR_LOOPBACK.test(baseURL)) return undefined;
   return {
     async send({ id, text, createdAt }) {
+      // On iOS axios's own timeout restarts with every byte, so a slow answer would hold the queue.
+      const deadline = new AbortController();
+      const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
       try {
-        await axios.post('/feedback', { id, text, createdAt }, { baseURL, timeout: TIMEOUT_MS });
+        await axios.post(
+          '/feedback',
+          { id, text, createdAt },
+          { baseURL, signal: deadline.signal },
+        );
         return 'sent';
       } catch (error) {
         const answer = isAxiosError<{ message?: string } | null>(error)
@@ -21,6 +28,8 @@ export function createFeedbackSender(baseURL = ''): FeedbackSender | undefined {
         if (!answer || answer.status < 400 || answer.status >= 500) throw error;
         const reason = `${answer.status} ${answer.data?.message ?? answer.statusText ?? ''}`;
         throw new FeedbackRefused(reason.trim().slice(0, MAX_REASON_LENGTH));
+      } finally {
+        clearTimeout(timer);
       }
     },
   };

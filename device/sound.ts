@@ -10,26 +10,38 @@ const VIBRATION_MS = 800;
 export function createSound(): Sound {
   let player: AudioPlayer | undefined;
   let failed = false;
+  // A failure arrives as a status, which can come after the beep was asked for.
+  let beepOwed = false;
 
-  async function load(): Promise<AudioPlayer> {
-    if (player) return player;
+  function fail(): void {
+    if (beepOwed) Vibration.vibrate(VIBRATION_MS);
+    beepOwed = false;
+    failed = true;
+  }
+
+  async function load(): Promise<void> {
+    if (player && !failed) return;
+    player?.remove();
     player = createAudioPlayer(beepFile);
-    player.addListener('playbackStatusUpdate', ({ error }) => {
-      if (error) failed = true;
+    failed = false;
+    player.addListener('playbackStatusUpdate', ({ error, playing }) => {
+      if (error) fail();
+      else if (playing) beepOwed = false;
     });
-    await setAudioModeAsync({ playsInSilentMode: true });
-    return player;
+    // If this is refused, a device that is not muted still beeps.
+    await setAudioModeAsync({ playsInSilentMode: true }).catch(() => undefined);
   }
 
   async function play(): Promise<void> {
-    const loaded = await load();
-    if (failed) throw new Error('The beep did not load');
-    await loaded.seekTo(0);
-    loaded.play();
+    beepOwed = true;
+    if (failed) return fail();
+    await load();
+    await player?.seekTo(0);
+    player?.play();
   }
 
   return {
-    prepare: () => void load().catch(() => (failed = true)),
-    beep: () => void play().catch(() => Vibration.vibrate(VIBRATION_MS)),
+    prepare: () => void load().catch(fail),
+    beep: () => void play().catch(fail),
   };
 }
