@@ -15,6 +15,7 @@ import { useSettled } from '@/hooks/useSettled';
 
 import {
   createTouchRouting,
+  type Bounds,
   type Finger,
   type OnFingerDown,
   type TouchRouting,
@@ -22,12 +23,23 @@ import {
 
 const Routing = createContext<TouchRouting | undefined>(undefined);
 
+/**
+ * On a phone, touches and `measure` count from the root view, and `getBoundingClientRect` from the
+ * window. In a browser, `measure` answers too late.
+ */
+function boundsOf(view: View | null): Bounds | undefined {
+  if (Platform.OS === 'web') return view?.getBoundingClientRect();
+  let bounds: Bounds | undefined;
+  view?.measure((_x, _y, width, height, left, top) => (bounds = { left, top, width, height }));
+  return bounds;
+}
+
 /** Gives the view that takes the returned ref every finger that lands on it. */
 export function useTouchTarget(onDown: OnFingerDown): RefObject<View | null> {
   const routing = use(Routing);
   const view = useRef<View>(null);
   useLayoutEffect(
-    () => routing?.add({ bounds: () => view.current?.getBoundingClientRect(), onDown }),
+    () => routing?.add({ bounds: () => boundsOf(view.current), onDown }),
     [routing, onDown],
   );
   return view;

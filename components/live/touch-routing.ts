@@ -13,8 +13,15 @@ export interface Finger {
  */
 export type OnFingerDown = (spot: Point, crowded: boolean) => (() => void) | undefined;
 
+export interface Bounds {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
 interface Target {
-  bounds(): { left: number; top: number; width: number; height: number } | undefined;
+  bounds(): Bounds | undefined;
   onDown: OnFingerDown;
 }
 
