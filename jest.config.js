@@ -27,6 +27,7 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
 });
 
 module.exports = { projects: [inNode('unit'), onPhone('ios'), onPhone('android'), inNode('long')] };
