@@ -53,6 +53,7 @@ export const en = {
     countDuration: 'Count over duration',
     ratio: 'Ratio',
   },
+  shortMode: { bonusDuration: 'Bonus', countDuration: 'Count', ratio: 'Ratio' },
   layer: { exchange: 'Exchanges', point: 'Points', winner: 'Winning' },
   kind: {
     exchange: {
@@ -485,8 +486,8 @@ export const en = {
     leave: 'Leave',
   },
   storage: {
-    writeFailed:
-      'Not saved: storage is full or not answering. Keep Rebond open. Erasing an old class in Settings makes room.',
+    writeFailed: 'Not saved: storage is full or not answering.',
+    makeRoom: 'Keep Rebond open. Erasing an old class in Settings makes room.',
     unreadable:
       'Rebond could not read {{what}}. That data is left untouched, and the rest still works.',
     holds: {

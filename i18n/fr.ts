@@ -53,13 +53,14 @@ export const fr: typeof en = {
     smash: { name: 'Smashs', short: 'Smashs', aim: 'Jouer fort' },
   },
   mode: { bonusDuration: 'Bonus au temps', countDuration: 'Nombre au temps', ratio: 'Ratio' },
+  shortMode: { bonusDuration: 'Bonus', countDuration: 'Nombre', ratio: 'Ratio' },
   layer: { exchange: 'Échanges', point: 'Points', winner: 'Gagnants' },
   kind: {
     exchange: { button: 'Échange', caption: 'le jeu continue', name: 'échange', total: 'Échanges' },
-    point: { button: 'Point', caption: 'l’adversaire l’a ratée', name: 'point', total: 'Points' },
+    point: { button: 'Point', caption: 'ratée en face', name: 'point', total: 'Points' },
     winner: {
       button: 'Point gagnant',
-      caption: 'balle non touchée',
+      caption: 'non touchée',
       name: 'point gagnant',
       total: 'Points gagnants',
     },
@@ -489,8 +490,8 @@ export const fr: typeof en = {
     leave: 'Quitter',
   },
   storage: {
-    writeFailed:
-      'Non enregistré : la mémoire est pleine ou ne répond pas. Gardez Rebond ouvert. Effacer une ancienne classe (Réglages) fait de la place.',
+    writeFailed: 'Non enregistré : mémoire pleine ou en panne.',
+    makeRoom: 'Gardez Rebond ouvert. Effacez une ancienne classe dans les Réglages.',
     unreadable:
       'Rebond n’a pas pu lire {{what}}. Ces données sont laissées telles quelles, et le reste fonctionne.',
     holds: {

@@ -6,6 +6,7 @@ import { MARKS } from '@/components/table/marks';
 import { TableThumbnail } from '@/components/table/TableThumbnail';
 import { CARD } from '@/components/ui/Card';
 import { Hint, Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/TextScale';
 import { colors } from '@/constants/colors';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useWords } from '@/hooks/useWords';
@@ -29,6 +30,8 @@ export function ScorerTile({
 }): ReactElement {
   const { t } = useWords();
   const { wide, short, narrow } = useScreenShape();
+  const name = t(`scorer.${scorer}.name`);
+  const enlarged = useTextScale() > 1;
   return (
     <Pressable
       role="button"
@@ -52,7 +55,7 @@ export function ScorerTile({
           ))}
       </TableThumbnail>
       <Text variant={narrow ? 'label' : 'strong'} className="mt-2 max-w-full text-center">
-        {t(`scorer.${scorer}.name`)}
+        {enlarged ? name.replace('/', '/ ') : name}
       </Text>
       <Hint className="max-w-full text-center">{t(`scorer.${scorer}.aim`)}</Hint>
     </Pressable>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TextScale } from '@/components/ui/TextScale';
 import { TouchShield } from '@/components/ui/TouchShield';
 
 /** Keeps every screen clear of the system bars, the notch and the keyboard. */
@@ -13,7 +14,9 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
         className="flex-1"
         style={{ marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left }}
       >
-        <TouchShield>{children}</TouchShield>
+        <TextScale max={1.5}>
+          <TouchShield>{children}</TouchShield>
+        </TextScale>
       </View>
     </KeyboardAvoidingView>
   );

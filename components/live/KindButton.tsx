@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { MarkIcon } from '@/components/table/MarkIcon';
 import { Text } from '@/components/ui/Text';
 import { useOpenSession } from '@/hooks/useOpenSession';
+import { useScreenShape } from '@/hooks/useScreenShape';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 import { buttonEffect } from '@/rules/recording';
@@ -11,13 +12,21 @@ import type { ImpactKind } from '@/rules/scorers';
 
 import { useLivePress } from './useLivePress';
 
+interface KindButtonProps {
+  kind: ImpactKind;
+  /** There is no room for the mark beside the name, so it goes above. */
+  crowded: boolean;
+}
+
 /** Tinted while the latest ball is of its kind. It is never a mode that stays on. */
-export function KindButton({ kind }: { kind: ImpactKind }): ReactElement {
+export function KindButton({ kind, crowded }: KindButtonProps): ReactElement {
   const { t } = useWords();
+  const { short, wide } = useScreenShape();
   const { live } = useServices();
   const enabled = useOpenSession((session) => buttonEffect(session, kind) !== undefined);
   const isLatest = useOpenSession(({ impacts }) => impacts.at(-1)?.kind === kind);
   const press = useLivePress(() => live.press(kind), !enabled);
+  const padding = short ? 'py-1' : wide ? 'py-4' : 'py-2';
   const ground = isLatest
     ? 'border-primary-500 bg-primary-50'
     : 'border-outline-300 bg-background-0';
@@ -26,11 +35,11 @@ export function KindButton({ kind }: { kind: ImpactKind }): ReactElement {
       {...press}
       role="button"
       testID={`kind-${kind}`}
-      className={`min-h-14 flex-1 justify-center rounded-lg border p-1 active:bg-primary-100 ${ground} ${enabled ? '' : 'opacity-50'}`}
+      className={`min-h-12 flex-1 rounded-lg border px-0.5 ${padding} active:bg-primary-100 ${ground} ${enabled ? '' : 'opacity-50'}`}
     >
-      <View className="flex-row items-center justify-center gap-x-1">
-        <MarkIcon kind={kind} />
-        <Text variant="label" className="shrink text-center">
+      <View className={`items-center justify-center gap-x-1 ${crowded ? '' : 'flex-row'}`}>
+        {!(crowded && short) && <MarkIcon kind={kind} />}
+        <Text variant="label" className="max-w-full shrink text-center">
           {t(`kind.${kind}.button`)}
         </Text>
       </View>

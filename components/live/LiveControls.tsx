@@ -21,7 +21,7 @@ export function LiveControls({ kinds }: { kinds: readonly ImpactKind[] }): React
       <LiveStatus />
       <View className="flex-row gap-2">
         {kinds.map((kind) => (
-          <KindButton key={kind} kind={kind} />
+          <KindButton key={kind} kind={kind} crowded={kinds.length > 2} />
         ))}
       </View>
       <View className="flex-row gap-2">

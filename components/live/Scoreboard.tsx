@@ -25,7 +25,8 @@ export function Scoreboard({ scorer }: { scorer: ScorerType }): ReactElement {
   const { t, format, say } = useWords();
   const { short, wide, landscape } = useScreenShape();
   const oneRow = short || (wide && !landscape);
-  const card = `${CARD} shrink grow ${short ? 'px-2 py-1' : 'px-4 py-2'}`;
+  const stacked = landscape && !short;
+  const card = `${CARD} ${short ? 'px-2 py-1' : 'px-4 py-2'}`;
   const [figure, note] = short ? (['heading', 'caption'] as const) : (['figure', 'small'] as const);
   const clockSize = wide ? 84 : 60;
 
@@ -37,8 +38,8 @@ export function Scoreboard({ scorer }: { scorer: ScorerType }): ReactElement {
   return (
     <View className={`gap-2 ${oneRow ? 'flex-row' : ''}`}>
       <LiveClock size={short ? 36 : clockSize} />
-      <View className={`flex-row gap-2 ${oneRow ? 'flex-1' : ''}`}>
-        <View className={`${card} basis-2/5`}>
+      <View className={`gap-2 ${stacked ? '' : 'flex-row'} ${oneRow ? 'flex-1' : ''}`}>
+        <View className={`${card} ${stacked ? '' : 'flex-[2]'}`}>
           <Text variant={note} tone="muted" numberOfLines={1}>
             {t(scorer === 'smash' ? 'figure.smashes' : 'live.score')}
           </Text>
@@ -47,7 +48,7 @@ export function Scoreboard({ scorer }: { scorer: ScorerType }): ReactElement {
             <Reading variant={note} tone="muted" of={({ bonusScore }) => say.points(bonusScore)} />
           )}
         </View>
-        <View className={`${card} basis-3/5`}>
+        <View className={`${card} ${stacked ? '' : 'flex-[3]'}`}>
           <Text variant={note} tone="muted">
             {t('figure.ratio')}
           </Text>

@@ -43,7 +43,7 @@ export function Keypad({ prompt, error, disabled, onComplete }: KeypadProps): Re
       <Hint
         role={error ? 'alert' : undefined}
         tone={error ? 'error' : 'muted'}
-        className="min-h-10 max-w-full text-center"
+        className={`max-w-full text-center ${flat ? '' : 'min-h-10'}`}
       >
         {error ?? prompt}
       </Hint>
@@ -51,7 +51,7 @@ export function Keypad({ prompt, error, disabled, onComplete }: KeypadProps): Re
         accessible
         role="img"
         aria-label={t('pin.digitsTyped', { typed: typed.length, total: PIN_LENGTH })}
-        className="mb-2 flex-row gap-4"
+        className="mb-1 flex-row gap-4"
       >
         {Array.from({ length: PIN_LENGTH }, (_, index) => (
           <View

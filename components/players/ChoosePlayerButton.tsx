@@ -36,7 +36,7 @@ export function ChoosePlayerButton({
     <>
       <Button
         {...button}
-        icon="switch-account"
+        icon="person-search"
         onPress={() => setOpen(true)}
         testID="choose-player"
       />

@@ -29,8 +29,8 @@ const Tile = memo(function Tile({
   ticked,
   onChoose,
 }: TileProps): ReactElement {
-  const { t } = useWords();
-  const name = dotted(player.name, withClass && player.className);
+  const { t, say } = useWords();
+  const name = dotted(say.player(player), withClass && player.className);
   const ground = chosen
     ? 'border-primary-600 bg-primary-100'
     : 'border-outline-100 bg-background-0';

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { TextRoom } from '@/components/layout/TextRoom';
 import { ListBody } from '@/components/layout/ListBody';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ClassChips } from '@/components/players/ClassChips';
@@ -71,10 +72,10 @@ export function ClassView({
       <ScorerChips options={SCORERS} chosen={scorer} onChoose={onScorerChange} />
       <Card className="gap-1" testID="class-summary">
         <View className="flex-row flex-wrap items-center justify-end gap-2">
-          <View className="min-w-[9rem] flex-1">
+          <TextRoom atLeast={144}>
             <Text variant="strong">{group ? say.format(group) : t('classView.noSessions')}</Text>
             <Hint>{t('classView.scored', { scored, count: pupils.length })}</Hint>
-          </View>
+          </TextRoom>
           <Button
             label={t('mastery.button')}
             onPress={() => setEditingLevels(true)}
@@ -85,6 +86,7 @@ export function ClassView({
         {group && <GroupChips groups={groups} chosen={group} onChoose={setGroupKey} />}
       </Card>
       <ChipChoice
+        fill
         label={t('classView.sortBy')}
         options={SORT_ORDERS}
         chosen={order}

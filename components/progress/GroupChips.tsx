@@ -18,7 +18,9 @@ export function GroupChips({ groups, chosen, onChoose }: GroupChipsProps): React
         label={t('progress.group')}
         options={groups}
         chosen={chosen}
-        nameOf={(group) => `${say.format(group)} (${group.sessions.length})`}
+        nameOf={(group) =>
+          `${t(`shortMode.${group.mode}`)} · ${say.duration(group)} (${group.sessions.length})`
+        }
         onChoose={({ key }) => onChoose(key)}
       />
     )

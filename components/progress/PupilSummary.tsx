@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { TextRoom } from '@/components/layout/TextRoom';
 import { dotted } from '@/components/shared/dotted';
 import { CARD } from '@/components/ui/Card';
 import { Pill, type PillTone } from '@/components/ui/Pill';
@@ -76,7 +77,7 @@ export function PupilSummary({
       className={`${CARD} mb-2 min-h-12 justify-center gap-1 px-4 py-2.5 active:bg-background-100`}
     >
       <View className="flex-row flex-wrap items-center gap-x-2">
-        <View className="min-w-[7rem] flex-1">
+        <TextRoom atLeast={112}>
           <Text variant="strong" className="text-left">
             {player.name}
           </Text>
@@ -88,7 +89,7 @@ export function PupilSummary({
               )}
             </Hint>
           )}
-        </View>
+        </TextRoom>
         {!played && <Pill tone="warning" label={t('classView.notScored')} />}
         {trend?.change !== undefined && (
           <>

@@ -47,7 +47,7 @@ export function Corrections({ session }: { session: Session }): ReactElement {
   return (
     <>
       <Button
-        icon="switch-account"
+        icon="swap-horiz"
         label={t('corrections.move')}
         onPress={() => setRequest('move')}
         testID="move-session"

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TextRoom } from '@/components/layout/TextRoom';
 import { ChangePill } from '@/components/shared/ChangePill';
 import { Figure } from '@/components/shared/Figure';
 import { CARD } from '@/components/ui/Card';
@@ -21,12 +22,12 @@ export function Headline({ session }: { session: Session }): ReactElement {
   const standing = useMemo(() => standingOf(session, saved), [session, saved]);
   const metric = metricOf(session);
   const time = format.clock(session.elapsedSec);
-  const card = `${CARD} min-w-[8.5rem] flex-1 px-4 py-3`;
+  const card = `${CARD} px-4 py-3`;
 
   return (
     <>
       <View className={`flex-wrap gap-2 ${metric === 'ratio' ? 'flex-row-reverse' : 'flex-row'}`}>
-        <View className={card}>
+        <TextRoom atLeast={136} className={card}>
           <Figure
             size={size}
             label={say.metric(session.scorerType, 'score')}
@@ -36,8 +37,8 @@ export function Headline({ session }: { session: Session }): ReactElement {
           <Hint testID="time-played">
             {t(endedEarly(session) ? 'results.endedAt' : 'results.played', { time })}
           </Hint>
-        </View>
-        <View className={card}>
+        </TextRoom>
+        <TextRoom atLeast={136} className={card}>
           <Figure
             size={size}
             label={t('figure.ratio')}
@@ -45,7 +46,7 @@ export function Headline({ session }: { session: Session }): ReactElement {
             testID="result-ratio"
           />
           <Hint>{say.counts(session.scorerType, ratioCounts(session))}</Hint>
-        </View>
+        </TextRoom>
       </View>
       {standing && (
         <View className="flex-row flex-wrap gap-2">

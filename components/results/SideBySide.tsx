@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TextRoom } from '@/components/layout/TextRoom';
 import { BallMap } from '@/components/table/BallMap';
 import { Card } from '@/components/ui/Card';
 import { Hint, Text } from '@/components/ui/Text';
@@ -43,14 +44,16 @@ function Line({
 }): ReactElement {
   return (
     <View testID={testID} className="flex-row flex-wrap items-center justify-end">
-      <Hint className="min-w-[4rem] flex-1">{label}</Hint>
-      <View className="min-w-[10.5rem] flex-[3] flex-row">
+      <TextRoom atLeast={64}>
+        <Hint>{label}</Hint>
+      </TextRoom>
+      <TextRoom atLeast={168} share={2.7} className="flex-row">
         {cells.map((cell, column) => (
           <Text key={column} variant="label" className="flex-1 text-right">
             {cell}
           </Text>
         ))}
-      </View>
+      </TextRoom>
     </View>
   );
 }
@@ -59,6 +62,10 @@ export function SideBySide({ earlier, later }: { earlier: Session; later: Sessio
   const { t, say } = useWords();
   return (
     <>
+      <View className="flex-row gap-2">
+        <Side letter="A" session={earlier} />
+        <Side letter="B" session={later} />
+      </View>
       <Card className="gap-2">
         <Line label="" cells={['A', 'B', 'B − A']} />
         {compareFigures(earlier, later).map(({ name, from, to, change }) => {
@@ -78,10 +85,6 @@ export function SideBySide({ earlier, later }: { earlier: Session; later: Sessio
         })}
       </Card>
       <Comparability earlier={earlier} later={later} />
-      <View className="flex-row gap-2">
-        <Side letter="A" session={earlier} />
-        <Side letter="B" session={later} />
-      </View>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TextRoom } from '@/components/layout/TextRoom';
 import { Section } from '@/components/layout/Section';
 import { dotted } from '@/components/shared/dotted';
 import { Notice } from '@/components/shared/Notice';
@@ -28,7 +29,7 @@ export function ZoneSummary({ config, mode, onEdit }: ZoneSummaryProps): ReactEl
         className={`${CARD} flex-row flex-wrap items-center justify-end gap-x-3 py-3 pl-3 pr-1`}
       >
         <TableThumbnail config={config} size={64} />
-        <View className="min-w-[7rem] flex-1">
+        <TextRoom atLeast={96}>
           <Text variant="strong">{say.zones(config)}</Text>
           <Hint>
             {dotted(
@@ -39,7 +40,7 @@ export function ZoneSummary({ config, mode, onEdit }: ZoneSummaryProps): ReactEl
           {isExchanges && (
             <Hint>{t('setup.coefficients', { coefficients: say.coefficients(config) })}</Hint>
           )}
-        </View>
+        </TextRoom>
         <Button variant="link" label={t('setup.editZones')} onPress={onEdit} testID="edit-zones" />
       </View>
       {isExchanges && !size && mode === 'ratio' && (

@@ -12,13 +12,15 @@ export function ChipChoice<Option>({
   chosen,
   nameOf,
   onChoose,
-}: ChoiceProps<Option>): ReactElement {
+  fill,
+}: ChoiceProps<Option> & { fill?: boolean }): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="-my-1 flex-row flex-wrap gap-x-1.5">
+    <View role="radiogroup" aria-label={label} className="-my-1 flex-row flex-wrap gap-x-1">
       {options.map((option, index) => (
         <Chip
           key={index}
           role="radio"
+          fill={fill}
           label={nameOf(option)}
           checked={option === chosen}
           onPress={() => onChoose(option)}

@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import { DOUBLE_TAP_MS } from '@/constants/timing';
 import { useBusyAction } from '@/hooks/useBusyAction';
-import { useSettled } from '@/hooks/useSettled';
 
 import { FormDialog } from './FormDialog';
 
@@ -32,7 +30,6 @@ export function Confirmation({
   children,
 }: ConfirmationProps): ReactElement {
   const [busy, run] = useBusyAction();
-  const settled = useSettled(DOUBLE_TAP_MS);
 
   async function act(): Promise<void> {
     await onConfirm();
@@ -48,7 +45,6 @@ export function Confirmation({
         label: actionLabel,
         variant: harmless ? 'solid' : 'danger',
         disabled,
-        className: settled ? 'grow' : 'pointer-events-none grow',
         onPress: () => run(act),
         testID: 'confirm',
       }}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { TextRoom } from '@/components/layout/TextRoom';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
@@ -24,12 +25,12 @@ export function Notice({ message, tone = 'primary', icon, children }: NoticeProp
       role={tone === 'error' ? 'alert' : undefined}
       className={`flex-row flex-wrap items-center justify-end gap-2 rounded-xl border px-3 py-2 ${LOOKS[tone].box}`}
     >
-      <View className="min-w-[10rem] flex-1 flex-row items-center gap-2">
+      <TextRoom atLeast={160} className="flex-row items-center gap-2">
         <Icon name={icon ?? LOOKS[tone].icon} tone={tone} />
         <Text variant="small" tone={tone} className="flex-1">
           {message}
         </Text>
-      </View>
+      </TextRoom>
       {children}
     </View>
   );

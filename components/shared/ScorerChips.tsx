@@ -12,5 +12,5 @@ export function ScorerChips<Option extends ScorerType | undefined>(
   const { t } = useWords();
   const nameOf = (scorer: ScorerType | undefined): string =>
     t(scorer ? `scorer.${scorer}.short` : 'history.allScorers');
-  return <ChipChoice<Option> {...choice} label={t('history.scorer')} nameOf={nameOf} />;
+  return <ChipChoice<Option> {...choice} fill label={t('history.scorer')} nameOf={nameOf} />;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TextRoom } from '@/components/layout/TextRoom';
 import { Button } from '@/components/ui/Button';
 import { CARD } from '@/components/ui/Card';
 import { Hint, Text } from '@/components/ui/Text';
@@ -33,10 +34,10 @@ export function Stepper({
       aria-label={label}
       className={`${CARD} flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1 py-2 pl-4 pr-2`}
     >
-      <View className="min-w-[5.5rem] flex-1">
+      <TextRoom atLeast={88}>
         <Text variant="strong">{label}</Text>
         {hint !== undefined && <Hint>{hint}</Hint>}
-      </View>
+      </TextRoom>
       <View className="flex-row items-center">
         <Button
           iconOnly
@@ -50,7 +51,7 @@ export function Stepper({
           variant="heading"
           aria-live="polite"
           testID={testID}
-          className="min-w-[3.75rem] text-center"
+          className="min-w-16 px-1 text-center"
         >
           {show(value)}
         </Text>

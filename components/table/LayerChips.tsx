@@ -18,17 +18,14 @@ interface LayerChipsProps {
 export function LayerChips({ offered, chosen, atLeast, onChange }: LayerChipsProps): ReactElement {
   const { t } = useWords();
   return (
-    <View
-      role="group"
-      aria-label={t('setup.layers')}
-      className="-my-1 flex-row flex-wrap gap-x-1.5"
-    >
+    <View role="group" aria-label={t('setup.layers')} className="-my-1 flex-row flex-wrap gap-x-1">
       {offered.map((layer) => {
         const toggled = toggleLayer(chosen, layer);
         return (
           <Chip
             key={layer}
             role="checkbox"
+            fill
             label={t(`layer.${layer}`)}
             leading={<MarkIcon kind={layer} />}
             checked={chosen.includes(layer)}

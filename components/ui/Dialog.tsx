@@ -1,6 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { DOUBLE_TAP_MS } from '@/constants/timing';
+import { useSettled } from '@/hooks/useSettled';
+
 import { DIALOG_TITLE_ID, Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -13,10 +16,12 @@ interface DialogProps {
 }
 
 export function Dialog({ title, onDismiss, buttons, children, roomy }: DialogProps): ReactElement {
+  // The second touch of a double tap must not answer the dialog that the first one opened.
+  const settled = useSettled(DOUBLE_TAP_MS);
   return (
     <Overlay onDismiss={onDismiss}>
       <View
-        className={`max-h-full w-full rounded-2xl bg-background-0 ${roomy ? 'max-w-reading' : 'max-w-dialog'}`}
+        className={`max-h-full w-full rounded-2xl bg-background-0 ${roomy ? 'max-w-reading' : 'max-w-dialog'} ${settled ? '' : 'pointer-events-none'}`}
       >
         <ScrollView
           keyboardShouldPersistTaps="handled"

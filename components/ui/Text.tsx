@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { useTextScale } from './TextScale';
+
 const VARIANTS = {
-  figure: 'font-strong text-3xl',
-  title: 'font-strong text-2xl',
-  heading: 'font-strong text-lg',
-  strong: 'font-strong text-base',
-  body: 'font-regular text-base',
-  label: 'font-strong text-sm',
-  small: 'font-regular text-sm',
-  caption: 'font-regular text-xs',
+  figure: { font: 'font-strong', size: 30, line: 38 },
+  title: { font: 'font-strong', size: 24, line: 32 },
+  heading: { font: 'font-strong', size: 18, line: 26 },
+  strong: { font: 'font-strong', size: 16, line: 22 },
+  body: { font: 'font-regular', size: 16, line: 24 },
+  label: { font: 'font-strong', size: 14, line: 20 },
+  small: { font: 'font-regular', size: 14, line: 20 },
+  caption: { font: 'font-regular', size: 12, line: 16 },
 };
 
 const TONES = {
@@ -23,7 +25,7 @@ const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends Omit<NativeTextProps, 'style'> {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
 }
@@ -34,10 +36,13 @@ export function Text({
   className = '',
   ...props
 }: TextProps): ReactElement {
+  const { font, size, line } = VARIANTS[variant];
+  const scale = useTextScale();
   return (
     <NativeText
-      maxFontSizeMultiplier={1.5}
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      allowFontScaling={false}
+      style={{ fontSize: size * scale, lineHeight: line * scale }}
+      className={`${font} ${TONES[tone]} ${className}`}
       {...props}
     />
   );

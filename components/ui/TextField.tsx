@@ -1,9 +1,8 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors } from '@/constants/colors';
-
 import { Text } from './Text';
+import { useTextScale } from './TextScale';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -19,6 +18,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const input = useRef<TextInput>(null);
+  const scale = useTextScale();
   const remark = error ?? warning;
 
   // A frame late, so that a dialog first notes where to give the focus back.
@@ -38,11 +38,12 @@ export function TextField({
         ref={input}
         aria-label={label}
         aria-invalid={error !== undefined}
+        allowFontScaling={false}
+        style={{ fontSize: 16 * scale }}
         autoComplete="off"
         autoCorrect={false}
-        placeholderTextColor={colors.typography[500]}
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={`rounded-lg border bg-background-0 px-3 py-2 font-regular text-base text-typography-900 ${border} ${props.multiline ? 'h-36' : 'min-h-12'}`}
+        className={`rounded-lg border bg-background-0 px-3 py-2 font-regular text-typography-900 placeholder:text-typography-500 ${border} ${props.multiline ? 'h-36' : 'min-h-12'}`}
         {...props}
       />
       {remark !== undefined && (

@@ -38,7 +38,7 @@ export function ZoneHandle({ zone, size, diagram, onResize }: ZoneHandleProps): 
     grip.current = {
       from: along(event),
       pct: size.pct,
-      pctPerPoint: (zone === 'left' ? 100 : -100) / span,
+      pctPerPoint: (zone === 'right' ? -100 : 100) / span,
     };
   }
 
@@ -50,7 +50,8 @@ export function ZoneHandle({ zone, size, diagram, onResize }: ZoneHandleProps): 
   return (
     <View
       accessible
-      role="slider"
+      // iOS knows no "slider" role.
+      accessibilityRole="adjustable"
       aria-label={t(`zones.size.${size.field}.label`)}
       aria-valuemin={size.range.min}
       aria-valuemax={size.range.max}

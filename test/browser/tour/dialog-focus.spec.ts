@@ -1,0 +1,25 @@
+import { find } from '@/test/browser/support/actions';
+import { expect, test } from '@/test/browser/support/fixtures';
+
+test('a dialog takes the focus, keeps it, and gives it back', async ({ page }) => {
+  await page.goto('/setup/rear');
+  await find(page, 'add-player').press('Enter');
+  const dialog = page.getByRole('dialog', { name: 'Add player' });
+  await expect(find(page, 'player-name')).toBeFocused();
+
+  for (const key of [...Array(6).fill('Tab'), ...Array(6).fill('Shift+Tab')]) {
+    await page.keyboard.press(key);
+    await expect(dialog.locator(':focus')).toHaveCount(1);
+  }
+
+  await page.keyboard.press('Escape');
+  await expect(dialog).toBeHidden();
+  await expect(find(page, 'add-player')).toBeFocused();
+});
+
+test('the space bar works a choice and a switch', async ({ page }) => {
+  await page.goto('/setup/rear');
+  await page.getByRole('radio', { name: 'Ratio', exact: true }).press('Space');
+  await page.getByRole('switch', { name: 'No time limit' }).press('Space');
+  await expect(page.getByRole('switch', { name: 'No time limit' })).toBeChecked();
+});

@@ -1,0 +1,42 @@
+import type { Page, ViewportSize } from '@playwright/test';
+
+import { createTranslator } from '@/i18n/translator';
+import type { Language } from '@/rules/language';
+import { find } from '@/test/browser/support/actions';
+import { expect } from '@/test/browser/support/fixtures';
+
+import { brokenWords, layoutFaults } from './layout';
+import type { Visit } from './tours';
+
+interface Display extends ViewportSize {
+  language: Language;
+  textScale?: number;
+}
+
+/** A visit that checks the layout at each stop. With SCREENSHOTS set, it leaves pictures there. */
+export async function inspect(
+  page: Page,
+  { width, height, language, textScale = 1 }: Display,
+): Promise<Visit> {
+  await page.setViewportSize({ width, height });
+  await page.addInitScript(
+    (code) => Object.defineProperty(navigator, 'languages', { value: [code] }),
+    language,
+  );
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+
+  async function stop(name: string) {
+    await find(page, 'touch-shield').waitFor({ state: 'hidden' });
+    await page.evaluate(
+      () => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn, 30))),
+    );
+    expect.soft([...(await layoutFaults(page)), ...(await brokenWords(page))], name).toEqual([]);
+    if (process.env.SCREENSHOTS)
+      await page.screenshot({
+        path: `${process.env.SCREENSHOTS}/${width}x${height}-${language}-${textScale}/${name}.png`,
+      });
+  }
+
+  return { page, language, t: createTranslator(language).t, stop };
+}
