@@ -40,6 +40,8 @@ export interface LiveService {
   /** The session stays open until it is wholly stored. */
   save(): Promise<boolean>;
   discard(): void;
+  /** For a task of the write queue. */
+  writeWithout(unwanted: (session: OpenSession) => boolean): Promise<void>;
   flush(): Promise<void>;
 }
 
@@ -51,12 +53,15 @@ export async function openLive(
   { sessions, settings }: { sessions: SessionService; settings: SettingsService },
 ): Promise<LiveService> {
   const { clock, haptics, keepAwake, sound } = device;
-  const { state, set, flush } = await openStoredValue<OpenSession | undefined>(storage, {
-    collection: 'open',
-    schema: openSessionSchema,
-    initial: undefined,
-    encode: (session) => session && encodeOpenSession(session),
-  });
+  const { state, set, flush, removeWaiting } = await openStoredValue<OpenSession | undefined>(
+    storage,
+    {
+      collection: 'open',
+      schema: openSessionSchema,
+      initial: undefined,
+      encode: (session) => session && encodeOpenSession(session),
+    },
+  );
   let nextTick: ReturnType<typeof setTimeout> | undefined;
 
   function play(move: Move, onAccepted?: () => void): void {
@@ -84,6 +89,19 @@ export async function openLive(
     if (state.getState()?.id === id) void set(undefined);
   }
 
+  function discard(): void {
+    void set(undefined);
+    // Takes the place of a Save that failed.
+    void storage.queue.run('close', sessions.sweep);
+  }
+
+  async function writeWithout(unwanted: (session: OpenSession) => boolean): Promise<void> {
+    await removeWaiting((waiting) => !!waiting && unwanted(waiting));
+    const session = state.getState();
+    if (session && unwanted(session)) discard();
+    if (!state.getState()) await flush();
+  }
+
   // A kill in the middle of Save leaves the session both saved and open.
   const restoredId = state.getState()?.id;
   if (restoredId && sessions.state.getState().some(({ id }) => id === restoredId))
@@ -108,6 +126,8 @@ export async function openLive(
   return {
     state,
     flush,
+    discard,
+    writeWithout,
     start(plan) {
       if (state.getState()) return;
       const started = { ...plan, id: newId(device), startedAt: clock.now().toISOString() };
@@ -124,11 +144,6 @@ export async function openLive(
       const session = state.getState();
       if (session?.state !== 'finished') return false;
       return storage.queue.run('close', () => writeSaved(session.id));
-    },
-    discard() {
-      void set(undefined);
-      // Takes the place of a Save that failed.
-      void storage.queue.run('close', flush);
     },
   };
 }

@@ -4,7 +4,7 @@ import type { LiveService } from './live';
 import type { PlayerService } from './players';
 import type { SessionService } from './sessions';
 import type { SetupService } from './setups';
-import type { Storage } from './storage/storage';
+import type { Storage, Unreadable } from './storage/storage';
 
 export type Erasure =
   { of: 'class'; className: string } | { of: 'player'; playerId: string } | { of: 'everything' };
@@ -23,6 +23,9 @@ interface Entities {
   live: LiveService;
   setups: SetupService;
 }
+
+const concernsPupils = ({ holds }: Unreadable): boolean =>
+  holds === 'players' || holds === 'sessions' || holds === 'open' || holds === 'setups';
 
 export function createSchoolYear(
   storage: Storage,
@@ -50,11 +53,9 @@ export function createSchoolYear(
 
   // Players go after their sessions, so that an erasure cut short can be asked for again.
   async function writeWithout(ids: ReadonlySet<string>): Promise<void> {
-    await sessions.writeWithout(({ playerId }) => ids.has(playerId));
-
-    const open = live.state.getState();
-    if (open && ids.has(open.playerId)) live.discard();
-    if (!live.state.getState()) await live.flush();
+    const isTheirs = ({ playerId }: { playerId: string }): boolean => ids.has(playerId);
+    await sessions.writeWithout(isTheirs);
+    await live.writeWithout(isTheirs);
 
     players.forget(ids);
     await players.flush();
@@ -62,11 +63,16 @@ export function createSchoolYear(
     const remaining = classNames(players.state.getState());
     setups.replaceClasses((className) => remaining.find((name) => name === className));
     await setups.flush();
+
+    // After a failed write the stored session may still be theirs. It goes last, as it needs room.
+    await live.flush();
   }
 
   async function removeUnreadable(): Promise<void> {
-    for (const { key } of storage.unreadable.getState()) await storage.write(key, undefined);
-    storage.unreadable.setState([], true);
+    const entries = storage.unreadable.getState();
+    for (const { key } of entries.filter(concernsPupils)) await storage.write(key, undefined);
+    const kept = entries.filter((entry) => !concernsPupils(entry));
+    storage.unreadable.setState(kept, true);
   }
 
   return {
@@ -84,8 +90,9 @@ export function createSchoolYear(
     async erase(erasure) {
       const ids = playerIdsOf(erasure);
       const erased = await storage.queue.run(`erase ${JSON.stringify(erasure)}`, async () => {
-        await writeWithout(ids);
+        // Unreadable data goes first: it may be what fills the store.
         if (erasure.of === 'everything') await removeUnreadable();
+        await writeWithout(ids);
       });
       // There may now be room for what a full store refused.
       if (erased) await storage.queue.retry();

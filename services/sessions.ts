@@ -25,6 +25,8 @@ export interface SessionService {
   writeNew(finished: OpenSession): Promise<void>;
   /** For a task of the write queue. */
   writeWithout(unwanted: (session: Session) => boolean): Promise<void>;
+  /** For a task of the write queue: removes what a failed write or a kill left behind. */
+  sweep(): Promise<void>;
 }
 
 export async function openSessions(
@@ -38,18 +40,36 @@ export async function openSessions(
   );
   /** Sessions that no page lists, but whose impacts may still be stored. */
   const strays = new Set<string>();
+  /** Impacts found at launch without a session: left by a kill, or those of an unreadable page. */
+  const unclaimed = new Set(impactOwnersAmong(storage.keysAtLaunch));
+  for (const { id } of state.getState()) unclaimed.delete(id);
+  /** Pages whose last write failed. On iOS it may have landed all the same. */
+  const doubtful = new Set<number>();
 
   async function writePage(part: number, sessions: readonly Session[]): Promise<void> {
     const page = sessions.length > 0 ? encodeSessionPage(sessions) : undefined;
+    doubtful.add(part);
     await storage.write(partKey('sessions', part), page);
+    doubtful.delete(part);
     pages.set(part, sessions);
   }
 
-  async function removeStrays(): Promise<void> {
-    for (const id of strays) {
+  async function restorePages(): Promise<void> {
+    for (const part of doubtful) await writePage(part, pages.get(part) ?? []);
+  }
+
+  async function removeImpacts(ids: Set<string>): Promise<void> {
+    for (const id of ids) {
       await storage.write(impactsKey(id), undefined);
-      strays.delete(id);
+      ids.delete(id);
     }
+  }
+
+  async function sweep(): Promise<void> {
+    await restorePages();
+    await removeImpacts(strays);
+    const allPagesRead = storage.unreadable.getState().every(({ holds }) => holds !== 'sessions');
+    if (allPagesRead) await removeImpacts(unclaimed);
   }
 
   function pageWithRoom(): [number, readonly Session[]] {
@@ -62,11 +82,18 @@ export async function openSessions(
   async function writeNew(finished: OpenSession): Promise<void> {
     const saved: Session = { ...summarise(finished), state: 'saved' };
     await players.flush();
-    strays.add(saved.id);
-    await storage.write(impactsKey(saved.id), encodeBalls(finished.impacts));
-    const [part, sessions] = pageWithRoom();
-    await writePage(part, [...sessions, saved]);
+    await restorePages();
+    try {
+      await storage.write(impactsKey(saved.id), encodeBalls(finished.impacts));
+      const [part, sessions] = pageWithRoom();
+      await writePage(part, [...sessions, saved]);
+    } catch (error) {
+      if (!unclaimed.has(saved.id)) strays.add(saved.id);
+      await sweep();
+      throw error;
+    }
     strays.delete(saved.id);
+    unclaimed.delete(saved.id);
 
     const later = state.getState().filter(({ startedAt }) => startedAt > saved.startedAt);
     state.setState(later.concat(saved, state.getState().slice(later.length)), true);
@@ -85,10 +112,12 @@ export async function openSessions(
     } finally {
       state.setState((all) => all.filter(({ id }) => !strays.has(id)), true);
     }
-    await removeStrays();
+    await sweep();
   }
 
   async function writeMoved(id: string, playerId: string): Promise<void> {
+    // A move that failed may be retried after its player was erased.
+    if (!players.state.getState().some((player) => player.id === playerId)) return;
     const moved = (sessions: readonly Session[]): Session[] =>
       sessions.map((session) => (session.id === id ? { ...session, playerId } : session));
     await players.flush();
@@ -105,20 +134,14 @@ export async function openSessions(
     return balls.map((ball, index) => scoreBall(session, ball, index));
   }
 
-  // A kill between two writes can leave impacts behind. Those of an unreadable page look the same.
-  const owners = impactOwnersAmong(storage.keysAtLaunch);
-  const allPagesRead = storage.unreadable.getState().every(({ holds }) => holds !== 'sessions');
-  if (allPagesRead && owners.length !== state.getState().length) {
-    for (const id of owners) strays.add(id);
-    for (const { id } of state.getState()) strays.delete(id);
-    void storage.queue.run('strays', removeStrays);
-  }
+  void storage.queue.run('sweep', sweep);
 
   return {
     state,
     loadImpacts,
     writeNew,
     writeWithout,
+    sweep,
     move: (id, playerId) => storage.queue.run(`correct ${id}`, () => writeMoved(id, playerId)),
     remove: (id) =>
       storage.queue.run(`correct ${id}`, () => writeWithout((session) => session.id === id)),

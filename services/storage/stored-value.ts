@@ -8,7 +8,7 @@ interface Definition<T> {
   schema: Schema<T>;
   initial: T;
   encode?: (value: T) => unknown;
-  /** Joins a part that can be read again with the one begun meanwhile. Else the newer is used. */
+  /** Joins a part that can be read again with the one begun meanwhile. Else the older waits. */
   merge?: (older: T, newer: T) => T;
 }
 
@@ -23,6 +23,8 @@ export interface StoredValue<T> {
   ensureStored(): Promise<boolean>;
   /** For a task of the queue whose next write depends on this value. */
   flush(): Promise<void>;
+  /** For a task of the queue: removes older parts that wait behind this one. */
+  removeWaiting(unwanted: (value: T) => boolean): Promise<void>;
 }
 
 /** When its part cannot be read, the value goes on in a new part and leaves those bytes alone. */
@@ -36,6 +38,7 @@ export async function openStoredValue<T>(
   const found = merge && newest ? readable.map(({ value }) => value).reduce(merge) : newest?.value;
   const state = createStore<T>(() => found ?? initial);
   let mergedParts = merge ? readable.slice(0, -1) : [];
+  const waitingParts = merge ? [] : readable.slice(0, -1);
   let revision = 0;
   let storedRevision = 0;
 
@@ -48,6 +51,12 @@ export async function openStoredValue<T>(
     storedRevision = writing;
   }
 
+  async function removeWaiting(unwanted: (value: T) => boolean): Promise<void> {
+    for (const { part, value } of waitingParts) {
+      if (unwanted(value)) await storage.write(partKey(collection, part), undefined);
+    }
+  }
+
   const ensureStored = (): Promise<boolean> => storage.queue.run(collection, flush);
 
   function set(value: T): Promise<boolean> {
@@ -56,5 +65,5 @@ export async function openStoredValue<T>(
     return ensureStored();
   }
 
-  return { state, lost: !newest && nextPart > 0, set, ensureStored, flush };
+  return { state, lost: !newest && nextPart > 0, set, ensureStored, flush, removeWaiting };
 }
