@@ -1,4 +1,4 @@
-import { lengthOf, tidy } from './text';
+import { isBlank, lengthOf, tidy } from './text';
 
 export const MAX_NAME_LENGTH = 40;
 export const MAX_CLASS_LENGTH = 20;
@@ -27,9 +27,8 @@ function alphabetically(a: string, b: string): number {
 const classKey = (className: string): string => className.toLowerCase().replaceAll(' ', '');
 
 export function nameFault(name: string): 'blank' | 'tooLong' | undefined {
-  const length = lengthOf(tidy(name));
-  if (length === 0) return 'blank';
-  return length > MAX_NAME_LENGTH ? 'tooLong' : undefined;
+  if (isBlank(name)) return 'blank';
+  return lengthOf(tidy(name)) > MAX_NAME_LENGTH ? 'tooLong' : undefined;
 }
 
 export function classFault(className: string): 'tooLong' | undefined {

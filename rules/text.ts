@@ -8,6 +8,10 @@ export function tidy(text: string): string {
   return text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
+/** Nothing would show: joiners and variation selectors only shape the letters around them. */
+export const isBlank = (text: string): boolean =>
+  !/[^ \u200c-\u200d\ufe00-\ufe0f]/.test(tidy(text));
+
 /** Counts code points, so that an emoji is one character and not two. */
 export function lengthOf(text: string): number {
   return Array.from(text).length;
