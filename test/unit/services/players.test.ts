@@ -1,0 +1,49 @@
+import {
+  addPupil,
+  launch,
+  namesOf,
+  playAndSave,
+  relaunch,
+  workIn,
+  type App,
+} from '@/test/unit/support/app';
+
+let app: App;
+let zoe: string;
+
+beforeEach(async () => {
+  app = await launch();
+  zoe = addPupil(app, 'Zoé', '4B');
+});
+
+it('tidies a name, and joins a class that is spelt another way', () => {
+  expect(app.players.add([{ name: '  Hugo   Roy ', className: '4 b' }])).toMatchObject([
+    { name: 'Hugo Roy', className: '4B', deleted: false },
+  ]);
+});
+
+it.each([
+  ['4b', '4b'],
+  ['', undefined],
+])('lets the only pupil of 4B change class to %p', async (typed, className) => {
+  app.players.edit(zoe, { name: 'Zoé', className: typed });
+  const { players } = await workIn(await relaunch(app));
+  expect(players.map((player) => player.className)).toEqual([className]);
+});
+
+it("keeps a deleted player's name and sessions", async () => {
+  await playAndSave(app, zoe);
+  app.players.markDeleted(zoe);
+  expect(await workIn(await relaunch(app))).toMatchObject({
+    players: [{ name: 'Zoé', deleted: true }],
+    saved: [{ playerId: zoe }],
+  });
+});
+
+it.each(['__proto__', 'constructor', '"},{"', 'نور 🏓'])(
+  'stores %s as a plain name',
+  async (name) => {
+    addPupil(app, name, name);
+    expect(namesOf(await relaunch(app))).toEqual(['Zoé', name]);
+  },
+);
