@@ -1,11 +1,12 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type InitialState,
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { colors } from '@/constants/colors';
 import { useServices } from '@/hooks/useServices';
@@ -18,6 +19,7 @@ import { CompareScreen } from './session/compare';
 import { OpenSessionScreen } from './session/open';
 import { SavedSessionScreen } from './session/saved';
 import { SetupScreen } from './session/setup';
+import { StackShield } from './shield';
 import { ZonesScreen } from './zones';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -32,25 +34,34 @@ const theme: Theme = {
   },
 };
 
+const AT_HOME: InitialState = { routes: [{ name: 'Tabs' }] };
+
 // Recent iOS swipes back from anywhere, which would fight the taps and the handles.
 const NO_SWIPE_BACK = { gestureEnabled: false };
 
 export function AppStack({ startAtHome }: { startAtHome: boolean }): ReactElement {
   const { live } = useServices();
+  const navigation = useNavigationContainerRef<StackRoutes>();
   // A session left open comes before whatever the URL asks for.
-  const [initialState] = useState((): InitialState | undefined => {
-    if (startAtHome) return { routes: [{ name: 'Tabs' }] };
-    return live.state.getState() && { routes: [{ name: 'Tabs' }, { name: 'OpenSession' }] };
-  });
+  const [resuming] = useState(() => !startAtHome && live.state.getState() !== undefined);
+
+  // Pushed rather than part of the first state, or a browser's Back would leave without asking.
+  useEffect(() => {
+    if (resuming) navigation.navigate('OpenSession');
+  }, [resuming, navigation]);
 
   return (
     <NavigationContainer
+      ref={navigation}
       theme={theme}
       linking={linking}
-      initialState={initialState}
+      initialState={startAtHome || resuming ? AT_HOME : undefined}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        layout={({ state, children }) => <StackShield state={state}>{children}</StackShield>}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Tabs" getComponent={() => AppTabs} />
         <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
         <Stack.Screen name="Zones" getComponent={() => ZonesScreen} options={NO_SWIPE_BACK} />

@@ -9,7 +9,6 @@ import { Notice } from '@/components/shared/Notice';
 import { UnsavedQuestion } from '@/components/shared/UnsavedQuestion';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { useShieldOnExit } from '@/components/ui/TouchShield';
 import { useBusyAction } from '@/hooks/useBusyAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useAllPlayers } from '@/hooks/usePlayers';
@@ -33,7 +32,6 @@ export function PasteClassScreen({ navigation }: StackScreen<'PasteClass'>): Rea
   const fits = players.hasRoomFor(newcomers.length);
   const noRoom = fits ? undefined : t('fault.noRoom', { max: MAX_PLAYERS });
   const guard = useLeaveGuard(newcomers.length > 0);
-  useShieldOnExit();
 
   function add(): void {
     players.add(newcomers);

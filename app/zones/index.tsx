@@ -7,7 +7,6 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { GuardedScreen } from '@/components/pin/Guarded';
 import { UnsavedQuestion } from '@/components/shared/UnsavedQuestion';
 import { Button } from '@/components/ui/Button';
-import { useShieldOnExit } from '@/components/ui/TouchShield';
 import { ZoneCanvas } from '@/components/zones/ZoneCanvas';
 import { ZoneControls } from '@/components/zones/ZoneControls';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -28,8 +27,6 @@ function ZoneEditor({ scorer, onBack }: { scorer: ScorerType; onBack: () => void
   const guard = useLeaveGuard(zoneDifferences(saved, draft).length > 0);
   const change = (changes: Partial<ZoneConfig>): void =>
     setDraft((config) => ({ ...config, ...changes }));
-  // Start lies under Save.
-  useShieldOnExit();
 
   function save(): void {
     zones.save(draft);
