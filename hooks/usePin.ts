@@ -1,4 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from './useServices';
@@ -12,6 +13,8 @@ export function useLocked(): boolean {
   const { pin } = useServices();
   const isSet = usePinIsSet();
   const unlocked = useStore(pin.unlocked);
-  useFocusEffect(pin.hold);
+  const inView = useIsFocused();
+  // Not useFocusEffect: there a new screen takes hold before the old one lets go, and stays open.
+  useLayoutEffect(() => (inView ? pin.hold() : undefined), [inView, pin]);
   return isSet && !unlocked;
 }
