@@ -34,6 +34,12 @@ export function PlayersTab({ navigation }: TabScreen<'Players'>): ReactElement {
     [navigation],
   );
 
+  function pasteList(): void {
+    // A filter left on would hide the class that is about to be added.
+    setWantedClass(undefined);
+    navigation.navigate('PasteClass');
+  }
+
   const isEmpty = members.length === 0;
   const addButton = (
     <Button
@@ -48,7 +54,7 @@ export function PlayersTab({ navigation }: TabScreen<'Players'>): ReactElement {
     <Button
       icon="content-paste"
       label={t('paste.title')}
-      onPress={() => navigation.navigate('PasteClass')}
+      onPress={pasteList}
       testID="paste-list"
     />
   );
