@@ -20,8 +20,8 @@ export function CompareScreen({
   const other = useSession(params.other);
   if (!session) return <NotFound />;
 
-  const [earlier, later] =
-    other?.scorerType === session.scorerType ? inDateOrder([session, other]) : [];
+  const paired = other !== session && other?.scorerType === session.scorerType;
+  const [earlier, later] = paired ? inDateOrder([session, other]) : [];
   const choose = (id?: string): void => navigation.setParams({ other: id });
 
   return (
