@@ -18,6 +18,8 @@ export default {
     fontFamily: fonts,
     spacing: Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])),
     boxShadow: { card: '0 1px 4px rgba(38, 38, 39, 0.06)' },
+    // Android's shadow. NativeWind would take the blur, which is heavy and black before Android 9.
+    elevation: { card: '1' },
     extend: { maxWidth: { dialog: '460px', reading: '720px', page: '1100px' } },
   },
 } satisfies Config;
