@@ -78,7 +78,7 @@ export function fairResults(sessions: readonly Session[], metric: Metric): numbe
     .flatMap((session) => resultOf(session, metric) ?? []);
 }
 
-export interface Standing {
+interface Standing {
   change: number;
   personalBest: boolean;
 }

@@ -16,7 +16,7 @@ import { isOnTable } from './table';
 const MIN_MISSES = 4;
 const MIN_LANDINGS = 10;
 
-export type Insight = Fraction &
+type Insight = Fraction &
   ({ about: 'misses'; where: MissDirection } | { about: 'landings'; where: Depth | Lane });
 
 function firstMajority(candidates: Insight[], minTotal: number): Insight[] {

@@ -3,7 +3,7 @@ import { buttonKinds, isMiss, kindOfTap, type ImpactKind } from './scorers';
 import { elapsedSeconds, ranOutOfTime, type OpenSession } from './session';
 import { isOnTable, nearestOnTable, roundPoint, type Point } from './table';
 
-export const MAX_IMPACTS = 500;
+const MAX_IMPACTS = 500;
 
 export const isFull = ({ impacts }: OpenSession): boolean => impacts.length >= MAX_IMPACTS;
 

@@ -13,7 +13,7 @@ interface Definition<T> {
 }
 
 /** A value that lives in memory, and that storage follows. */
-export interface StoredValue<T> {
+interface StoredValue<T> {
   state: StoreApi<T>;
   /** Something was stored, and none of it could be read. */
   lost: boolean;
