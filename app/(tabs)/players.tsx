@@ -51,12 +51,7 @@ export function PlayersTab({ navigation }: TabScreen<'Players'>): ReactElement {
     />
   );
   const pasteButton = (
-    <Button
-      icon="content-paste"
-      label={t('paste.title')}
-      onPress={pasteList}
-      testID="paste-list"
-    />
+    <Button icon="content-paste" label={t('paste.title')} onPress={pasteList} testID="paste-list" />
   );
 
   return (
