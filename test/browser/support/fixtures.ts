@@ -5,14 +5,14 @@ import { serveBuild } from './site';
 /** The address that `npm run test:build` compiles in. */
 export const FEEDBACK_URL = 'http://127.0.0.1:18417';
 
+export const WEB_BUILD = process.env.WEB_BUILD ?? 'build/web';
+
 // Chromium's own report of a request that a test made fail.
 const FAILED_REQUEST = /^Failed to load resource/;
 
 export const test = base.extend<{ complaints: string[] }, { site: string }>({
-  site: [
-    async ({}, provide) => provide(await serveBuild(process.env.WEB_BUILD ?? 'build/web')),
-    { scope: 'worker' },
-  ],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern.
+  site: [async ({}, provide) => provide(await serveBuild(WEB_BUILD)), { scope: 'worker' }],
   baseURL: ({ site }, provide) => provide(site),
   /** Every test fails on a warning or an error in the console, unless it empties this list. */
   complaints: [

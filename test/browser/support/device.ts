@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+
+async function setVisibility(page: Page, state: DocumentVisibilityState) {
+  await page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+}
+
+export async function visitAnotherApp(page: Page, seconds = 10) {
+  await setVisibility(page, 'hidden');
+  await page.clock.fastForward(seconds * 1000);
+  await setVisibility(page, 'visible');
+}
+
+/** While `story` runs, time moves only when the test moves it, however slow the machine is. */
+export async function withTimeStopped(page: Page, story: () => Promise<void>) {
+  const now = await page.evaluate(() => Date.now());
+  // The date is pinned first, or it would be in the past by the time the clock is told to pause.
+  await page.clock.setFixedTime(now);
+  await page.clock.pauseAt(now);
+  await page.clock.setSystemTime(now);
+  await story();
+  await page.clock.resume();
+}
+
+/** Call it once the app is open. Gives a function that counts the sounds played since. */
+export async function listenForBeeps(page: Page) {
+  const heard = await page.evaluateHandle(() => {
+    const sounds = { count: 0 };
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      sounds.count += 1;
+      return play.call(this);
+    };
+    return sounds;
+  });
+  return () => heard.evaluate(({ count }) => count);
+}
+
+export const storedValues = (page: Page) =>
+  page.evaluate((): Record<string, string> => ({ ...localStorage }));
+
+export const storedText = async (page: Page) => JSON.stringify(await storedValues(page));
