@@ -16,7 +16,7 @@ import type { Clock } from '@/services/ports';
 const SLASH = '\u00a0/\u00a0';
 
 /** The text, the formats and the phrases that several screens share, in the chosen language. */
-export interface Words {
+interface Words {
   t: TFunction;
   format: Formats;
   say: {
