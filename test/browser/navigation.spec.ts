@@ -34,21 +34,9 @@ const ADDRESSES = {
 
 test.beforeEach(({ page }) => launch(page, '/', { saved: [{ balls: [DEEP] }] }));
 
-test('every screen outlives a reload, and Back then leads Home', async ({ page }) => {
-  for (const [presses, title] of SCREENS) {
-    await test.step(title, async () => {
-      await pressEach(page, ...presses);
-      await expect(heading(page, title)).toBeVisible();
-      await page.reload();
-      await expect(heading(page, title)).toBeVisible();
-
-      for (let step = 0; step < presses.length; step++) await page.goBack();
-      await expect(heading(page, 'Rebond')).toBeVisible();
-    });
-  }
-});
-
-test('Back leaves every screen, and Forward returns to it', async ({ page }) => {
+test('every screen outlives Back, Forward and a reload, and Back then leads Home', async ({
+  page,
+}) => {
   for (const [presses, title] of SCREENS) {
     await test.step(title, async () => {
       await pressEach(page, ...presses);
@@ -56,6 +44,8 @@ test('Back leaves every screen, and Forward returns to it', async ({ page }) => 
       await page.goBack();
       await expect(heading(page, title)).toBeHidden();
       await page.goForward();
+      await expect(heading(page, title)).toBeVisible();
+      await page.reload();
       await expect(heading(page, title)).toBeVisible();
 
       for (let step = 0; step < presses.length; step++) await page.goBack();
