@@ -1,5 +1,5 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
-import { Vibration } from 'react-native';
+import { createAudioPlayer, preload, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { Platform, Vibration } from 'react-native';
 
 import beepFile from '@/assets/sounds/beep.wav';
 import type { Sound } from '@/services/ports';
@@ -12,6 +12,9 @@ export function createSound(): Sound {
   let failed = false;
   // A failure arrives as a status, which can come after the beep was asked for.
   let beepOwed = false;
+
+  // A browser fetches the file, and the gym may have no network by the first Start.
+  if (Platform.OS === 'web') void preload(beepFile);
 
   function fail(): void {
     if (beepOwed) Vibration.vibrate(VIBRATION_MS);

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TouchRouter } from '@/components/live/TouchRouter';
 import { TextScale } from '@/components/ui/TextScale';
 import { TouchShield } from '@/components/ui/TouchShield';
 
@@ -9,15 +10,21 @@ import { TouchShield } from '@/components/ui/TouchShield';
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background-0">
-      <View
-        className="flex-1"
-        style={{ marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left }}
+    <TouchRouter>
+      <KeyboardAvoidingView
+        behavior="padding"
+        testID="screen-edge"
+        className="flex-1 bg-background-0"
       >
-        <TextScale max={1.5}>
-          <TouchShield>{children}</TouchShield>
-        </TextScale>
-      </View>
-    </KeyboardAvoidingView>
+        <View
+          className="flex-1"
+          style={{ marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left }}
+        >
+          <TextScale max={1.5}>
+            <TouchShield>{children}</TouchShield>
+          </TextScale>
+        </View>
+      </KeyboardAvoidingView>
+    </TouchRouter>
   );
 }

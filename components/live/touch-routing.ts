@@ -27,6 +27,7 @@ interface Target {
 
 export interface TouchRouting {
   add(target: Target): () => void;
+  hasTargets(): boolean;
   down(finger: Finger, time: number, crowded: boolean): void;
   /** Tells whether the finger had landed on a target that took it. */
   up(finger: Finger, time: number): boolean;
@@ -56,6 +57,7 @@ export function createTouchRouting(): TouchRouting {
       targets.add(target);
       return () => targets.delete(target);
     },
+    hasTargets: () => targets.size > 0,
     down(finger, time, crowded) {
       // iOS reports fingers that land together once for each view they touch.
       const known = held.get(finger.identifier)?.finger;

@@ -5,7 +5,7 @@ import type { ProgressPoint } from '@/rules/progress';
 export const CHART_HEIGHT = 210;
 export const PLOT = { left: 36, top: 22, bottom: CHART_HEIGHT - 26 };
 
-export interface ChartScale {
+interface ChartScale {
   ticks: number[];
   /** The width given to each session. */
   slot: number;

@@ -30,7 +30,12 @@ function Backdrop({ onDismiss, children }: OverlayProps): ReactElement {
       onRequestClose={() => onDismiss?.()}
       supportedOrientations={['portrait', 'landscape']}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-typography-900/60">
+      <KeyboardAvoidingView
+        // React would pass the touch on to the screen underneath.
+        onTouchStart={(event) => event.stopPropagation()}
+        behavior="padding"
+        className="flex-1 bg-typography-900/60"
+      >
         <View
           className="flex-1 items-center justify-center p-4"
           style={{ marginTop: insets.top, marginBottom: insets.bottom }}

@@ -42,7 +42,7 @@ export function Text({
     <NativeText
       allowFontScaling={false}
       style={{ fontSize: size * scale, lineHeight: line * scale }}
-      className={`${font} ${TONES[tone]} ${className}`}
+      className={`min-w-0 ${font} ${TONES[tone]} ${className}`}
       {...props}
     />
   );

@@ -139,6 +139,7 @@ describe('fingers', () => {
     ['the margin', MARGIN],
     ['the clock', middleOf('clock')],
     ['Pause', middleOf('pause')],
+    ['the edge of the screen', { testID: 'screen-edge', pageX: 2, pageY: 400 }],
   ])('a thumb resting on %s blocks no tap or button, and does nothing itself', async (_, spot) => {
     await startSession();
     const thumb = await putDown(spot);
