@@ -5,7 +5,7 @@ import { MASK } from './private-data';
 import type { Columns, Row } from './rows';
 import { readsAsTitle, standsAsTitle } from './titles';
 
-export interface Entry extends Row {
+interface Entry extends Row {
   /** Absent from a title or a header. Either part may be empty. */
   pupil?: { name: string; className: string };
 }

@@ -28,7 +28,7 @@ export interface ListLine {
   status: LineStatus;
 }
 
-export type ClassListPreview = { refused: 'tooLong' } | { refused?: undefined; lines: ListLine[] };
+type ClassListPreview = { refused: 'tooLong' } | { refused?: undefined; lines: ListLine[] };
 
 /** What adding a pasted list would do, row by row. A class in the list wins over `typedClass`. */
 export function previewClassList(
