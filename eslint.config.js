@@ -62,6 +62,18 @@ module.exports = defineConfig([
     },
   },
   {
+    settings: { 'import/internal-regex': '^@/' },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     ignores: ['**/test/**'],
     languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },

@@ -1,6 +1,6 @@
-const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { join } = require('node:path');
 
 /** The same bundler set-up for the production entry and for those in dev/. */
 exports.createMetroConfig = (projectRoot) => {

@@ -17,7 +17,7 @@ export type TabRoutes = {
 /** Parameters are plain strings, since a typed URL can hold anything. */
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Setup: { scorer: string };
+  Setup: { scorer: string; playerId?: string };
   Zones: { scorer: string };
   OpenSession: undefined;
   SavedSession: { id: string };

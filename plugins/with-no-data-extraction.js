@@ -1,4 +1,3 @@
-const path = require('node:path');
 const {
   AndroidConfig,
   XML,
@@ -6,6 +5,7 @@ const {
   withDangerousMod,
   withPlugins,
 } = require('expo/config-plugins');
+const path = require('node:path');
 
 const RESOURCE = 'xml/data_extraction_rules';
 const DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];

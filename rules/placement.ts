@@ -45,6 +45,12 @@ export function placementOf(balls: readonly Partial<Point>[]): Placement {
   };
 }
 
+/** A whole percentage of the balls on the table; none when there are none. */
+export function cellShare({ cells }: Placement, index: number): number | undefined {
+  const total = sum(cells);
+  return total === 0 ? undefined : Math.round((100 * (cells[index] ?? 0)) / total);
+}
+
 export function sumPlacements(placements: readonly Placement[]): Placement {
   const missed = (direction: MissDirection): number =>
     sum(placements.map(({ misses }) => misses[direction]));

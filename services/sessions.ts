@@ -29,7 +29,7 @@ export interface SessionService {
   sweep(): Promise<void>;
 }
 
-export async function openSessions(
+export async function openSavedSessions(
   storage: Storage,
   players: PlayerService,
 ): Promise<SessionService> {

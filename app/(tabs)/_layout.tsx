@@ -50,6 +50,8 @@ export function AppTabs(): ReactElement {
           fontSize: wide ? 14 : 11,
           lineHeight: wide ? 20 : 16,
           fontWeight: 'normal',
+          // Reaches into the button's padding, which would cut « Historique » on a small phone.
+          minWidth: wide ? undefined : 62,
         },
         tabBarStyle: { height: 56 },
       })}

@@ -6,9 +6,9 @@ import { HistoryEntry } from '@/components/history/HistoryEntry';
 import { ListBody } from '@/components/layout/ListBody';
 import { Screen } from '@/components/layout/Screen';
 import { ChoosePlayerButton } from '@/components/players/ChoosePlayerButton';
-import { EmptyState } from '@/components/shared/EmptyState';
+import { PlayButton } from '@/components/shared/PlayButton';
 import { ScorerChips } from '@/components/shared/ScorerChips';
-import { Button } from '@/components/ui/Button';
+import { Signpost } from '@/components/shared/Signpost';
 import { useAllPlayers, usePlayer } from '@/hooks/usePlayers';
 import { useSessions } from '@/hooks/useSessions';
 import { useWords } from '@/hooks/useWords';
@@ -51,18 +51,13 @@ export function HistoryTab({ navigation }: TabScreen<'History'>): ReactElement {
           ) : undefined
         }
         ListEmptyComponent={
-          <EmptyState
+          <Signpost
             icon="history"
             title={t(`history.${lack}.title`)}
             message={t(`history.${lack}.message`)}
           >
-            <Button
-              variant="solid"
-              icon="play-arrow"
-              label={t('action.play')}
-              onPress={() => navigation.navigate('Home')}
-            />
-          </EmptyState>
+            <PlayButton onPress={() => navigation.navigate('Home')} />
+          </Signpost>
         }
       />
     </Screen>

@@ -15,13 +15,13 @@ import { SCORERS } from '@/rules/scorers';
 
 export function HomeTab({ navigation }: TabScreen<'Home'>): ReactElement {
   const { t } = useWords();
-  const { wide } = useScreenShape();
-  const share = wide ? 'flex-1' : 'min-w-[8rem] grow basis-2/5';
+  const { wide, landscape } = useScreenShape();
+  const share = wide ? 'flex-1' : 'min-w-[40%] grow';
   return (
     <Screen title={t('home.title')} subtitle={t('home.subtitle')}>
       <ScrollBody>
         <OpenSessionNotice onOpen={() => navigation.navigate('OpenSession')} />
-        <Grid columns={wide ? 4 : 2}>
+        <Grid columns={wide && landscape ? 4 : 2}>
           {SCORERS.map((scorer) => (
             <ScorerTile
               key={scorer}

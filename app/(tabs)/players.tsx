@@ -10,7 +10,7 @@ import { PinHint } from '@/components/players/PinHint';
 import { PlayerForm } from '@/components/players/PlayerForm';
 import { RosterRow, type RosterRequest } from '@/components/players/RosterRow';
 import { Confirmation } from '@/components/shared/Confirmation';
-import { EmptyState } from '@/components/shared/EmptyState';
+import { Signpost } from '@/components/shared/Signpost';
 import { Button } from '@/components/ui/Button';
 import { useActivePlayers } from '@/hooks/usePlayers';
 import { useRoster } from '@/hooks/useRoster';
@@ -80,14 +80,14 @@ export function PlayersTab({ navigation }: TabScreen<'Players'>): ReactElement {
           )
         }
         ListEmptyComponent={
-          <EmptyState
+          <Signpost
             icon="people"
             title={t('players.empty.title')}
             message={t('players.empty.message')}
           >
             {addButton}
             {pasteButton}
-          </EmptyState>
+          </Signpost>
         }
       />
       {adding && (

@@ -11,9 +11,9 @@ import { ClassView } from '@/components/progress/ClassView';
 import { PupilSeries } from '@/components/progress/PupilSeries';
 import { Choice } from '@/components/shared/Choice';
 import { dotted } from '@/components/shared/dotted';
-import { EmptyState } from '@/components/shared/EmptyState';
+import { PlayButton } from '@/components/shared/PlayButton';
 import { ScorerChips } from '@/components/shared/ScorerChips';
-import { Button } from '@/components/ui/Button';
+import { Signpost } from '@/components/shared/Signpost';
 import { useAllPlayers, usePlayer } from '@/hooks/usePlayers';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useSessions } from '@/hooks/useSessions';
@@ -58,18 +58,13 @@ export function ProgressTab({
     return (
       <Screen title={t('tab.Progress')} subtitle={t('progress.subtitle')}>
         <ScrollBody>
-          <EmptyState
+          <Signpost
             icon="show-chart"
             title={t('progress.empty.title')}
             message={t('progress.empty.message')}
           >
-            <Button
-              variant="solid"
-              icon="play-arrow"
-              label={t('action.play')}
-              onPress={() => navigation.navigate('Home')}
-            />
-          </EmptyState>
+            <PlayButton onPress={() => navigation.navigate('Home')} />
+          </Signpost>
         </ScrollBody>
       </Screen>
     );
@@ -119,7 +114,7 @@ export function ProgressTab({
               playerId={player.id}
               scorer={scorer}
               onOpenSession={(id) => navigation.navigate('SavedSession', { id })}
-              onPlay={() => navigation.navigate('Setup', { scorer })}
+              onPlay={() => navigation.navigate('Setup', { scorer, playerId: player.id })}
             />
           </>
         ) : (

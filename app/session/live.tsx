@@ -8,6 +8,7 @@ import { LiveControls } from '@/components/live/LiveControls';
 import { LiveTable } from '@/components/live/LiveTable';
 import { Scoreboard } from '@/components/live/Scoreboard';
 import { TouchSurface } from '@/components/live/TouchSurface';
+import { TextScale } from '@/components/ui/TextScale';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOpenSession } from '@/hooks/useOpenSession';
 import { usePlayer } from '@/hooks/usePlayers';
@@ -23,7 +24,7 @@ import type { ZoneConfig } from '@/rules/zones';
 export function Live({ config }: { config: ZoneConfig }): ReactElement {
   const { t, say } = useWords();
   const { live } = useServices();
-  const { landscape, narrow } = useScreenShape();
+  const { landscape, narrow, short } = useScreenShape();
   const [turns, setTurns] = useSetting('tableTurns');
   const name = say.player(usePlayer(useOpenSession(({ playerId }) => playerId)));
   const layers = useOpenSession((session) => session.layers) ?? [];
@@ -34,40 +35,42 @@ export function Live({ config }: { config: ZoneConfig }): ReactElement {
   return (
     <>
       <TouchSurface>
-        <Screen
-          title={name}
-          titleLines={1}
-          subtitle={t('live.instruction', { name })}
-          action={
-            <>
-              <LiveButton
-                iconOnly
-                icon="rotate-right"
-                label={t('live.turn')}
-                onPress={() => setTurns(nextTurn(turns))}
-                testID="turn-table"
-              />
-              <LiveButton
-                variant="caution"
-                icon={narrow ? undefined : 'stop'}
-                label={t('live.end')}
-                onPress={live.end}
-                testID="end"
-              />
-            </>
-          }
-        >
-          <View
-            className={`flex-1 gap-2 py-2 ${landscape ? 'flex-row' : ''} ${narrow ? 'px-2' : 'px-3'}`}
+        <TextScale max={short || narrow ? 1 : 1.2}>
+          <Screen
+            title={name}
+            titleLines={1}
+            subtitle={t('live.instruction', { name })}
+            action={
+              <>
+                <LiveButton
+                  iconOnly
+                  icon="rotate-right"
+                  label={t('live.turn')}
+                  onPress={() => setTurns(nextTurn(turns))}
+                  testID="turn-table"
+                />
+                <LiveButton
+                  variant="caution"
+                  icon={narrow ? undefined : 'stop'}
+                  label={t('live.end')}
+                  onPress={live.end}
+                  testID="end"
+                />
+              </>
+            }
           >
-            {!landscape && scoreboard}
-            <LiveTable config={config} turns={turns} />
-            <View className={landscape ? 'w-[350px] max-w-[55%] justify-between gap-2' : ''}>
-              {landscape && scoreboard}
-              <LiveControls kinds={buttonKinds({ scorerType, layers })} />
+            <View
+              className={`flex-1 gap-2 py-2 ${landscape ? 'flex-row' : ''} ${narrow ? 'px-2' : 'px-3'}`}
+            >
+              {!landscape && scoreboard}
+              <LiveTable config={config} turns={turns} />
+              <View className={landscape ? 'w-[350px] max-w-[55%] justify-between gap-2' : ''}>
+                {landscape && scoreboard}
+                <LiveControls kinds={buttonKinds({ scorerType, layers })} />
+              </View>
             </View>
-          </View>
-        </Screen>
+          </Screen>
+        </TextScale>
       </TouchSurface>
       {guard.asking && <LeaveQuestion guard={guard} />}
     </>

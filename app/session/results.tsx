@@ -51,7 +51,7 @@ export function UnsavedResults({ open, onSaving, onBack }: UnsavedResultsProps):
   }
 
   return (
-    <View className="flex-1" style={{ pointerEvents: settled ? 'auto' : 'none' }}>
+    <View className="flex-1" style={{ pointerEvents: settled && !saving ? 'auto' : 'none' }}>
       <Screen
         title={t('results.title')}
         subtitle={subtitle}

@@ -14,7 +14,7 @@ import { TemporarySetupNotice } from '@/components/setup/TemporarySetupNotice';
 import { ZoneSummary } from '@/components/setup/ZoneSummary';
 import { TextField } from '@/components/ui/TextField';
 import { useOpenSession } from '@/hooks/useOpenSession';
-import { usePlayer } from '@/hooks/usePlayers';
+import { useActivePlayers } from '@/hooks/usePlayers';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useServices } from '@/hooks/useServices';
 import { useSetupDraft } from '@/hooks/useSetupDraft';
@@ -26,19 +26,17 @@ import { tidy } from '@/rules/text';
 
 function Setup({
   scorer,
+  route,
   navigation,
-}: {
-  scorer: ScorerType;
-  navigation: StackScreen<'Setup'>['navigation'];
-}): ReactElement {
+}: StackScreen<'Setup'> & { scorer: ScorerType }): ReactElement {
   const { t } = useWords();
   const { live } = useServices();
   const { wide } = useScreenShape();
   const draft = useSetupDraft(scorer);
   const config = useZoneConfig(scorer);
   const anotherIsOpen = useOpenSession(() => true);
-  const [playerId, setPlayerId] = useState<string>();
-  const player = usePlayer(playerId);
+  const [playerId, setPlayerId] = useState(route.params.playerId);
+  const player = useActivePlayers().find(({ id }) => id === playerId);
   const [opponent, setOpponent] = useState('');
   const body = useRef<ScrollView>(null);
   const conditions = { ...draft.setup, scorerType: scorer, configSnapshot: config };
@@ -111,7 +109,7 @@ function Setup({
   );
 }
 
-export function SetupScreen({ route, navigation }: StackScreen<'Setup'>): ReactElement {
-  const scorer = asScorer(route.params.scorer);
-  return scorer ? <Setup key={scorer} scorer={scorer} navigation={navigation} /> : <NotFound />;
+export function SetupScreen(screen: StackScreen<'Setup'>): ReactElement {
+  const scorer = asScorer(screen.route.params.scorer);
+  return scorer ? <Setup key={scorer} scorer={scorer} {...screen} /> : <NotFound />;
 }

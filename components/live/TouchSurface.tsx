@@ -11,8 +11,8 @@ import { Platform, View } from 'react-native';
 import { DOUBLE_TAP_MS } from '@/constants/timing';
 import { useSettled } from '@/hooks/useSettled';
 
-import { Routing } from './TouchRouter';
 import type { Bounds, OnFingerDown } from './touch-routing';
+import { Routing } from './TouchRouter';
 
 /**
  * On a phone, touches and `measure` count from the root view, and `getBoundingClientRect` from the

@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TextRoom } from '@/components/layout/TextRoom';
 import { ListBody } from '@/components/layout/ListBody';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+import { TextRoom } from '@/components/layout/TextRoom';
 import { ClassChips } from '@/components/players/ClassChips';
 import { ChipChoice } from '@/components/shared/ChipChoice';
 import { ScorerChips } from '@/components/shared/ScorerChips';

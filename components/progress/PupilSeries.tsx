@@ -6,9 +6,9 @@ import { Columns } from '@/components/layout/Columns';
 import { ChangePill } from '@/components/shared/ChangePill';
 import { ChipChoice } from '@/components/shared/ChipChoice';
 import { dotted } from '@/components/shared/dotted';
-import { EmptyState } from '@/components/shared/EmptyState';
+import { PlayButton } from '@/components/shared/PlayButton';
 import { ShowMore } from '@/components/shared/ShowMore';
-import { Button } from '@/components/ui/Button';
+import { Signpost } from '@/components/shared/Signpost';
 import { Card } from '@/components/ui/Card';
 import { Hint, Text } from '@/components/ui/Text';
 import { useSessions } from '@/hooks/useSessions';
@@ -47,13 +47,13 @@ export function PupilSeries({
 
   if (!group) {
     return (
-      <EmptyState
+      <Signpost
         icon="show-chart"
         title={t('progress.noSessions.title')}
         message={t('progress.noSessions.message')}
       >
-        <Button variant="solid" icon="play-arrow" label={t('action.play')} onPress={onPlay} />
-      </EmptyState>
+        <PlayButton onPress={onPlay} />
+      </Signpost>
     );
   }
 

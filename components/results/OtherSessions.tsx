@@ -5,7 +5,7 @@ import { ResultRow } from '@/components/history/ResultRow';
 import { ListBody } from '@/components/layout/ListBody';
 import { ChoosePlayerButton } from '@/components/players/ChoosePlayerButton';
 import { dotted } from '@/components/shared/dotted';
-import { EmptyState } from '@/components/shared/EmptyState';
+import { Signpost } from '@/components/shared/Signpost';
 import { Hint } from '@/components/ui/Text';
 import { useAllPlayers, usePlayer } from '@/hooks/usePlayers';
 import { useSessions } from '@/hooks/useSessions';
@@ -43,7 +43,7 @@ export function OtherSessions({
         </View>
       }
       ListEmptyComponent={
-        <EmptyState
+        <Signpost
           icon="compare"
           title={t('compare.none.title')}
           message={t('compare.none.message')}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Section } from '@/components/layout/Section';
 import { Choice } from '@/components/shared/Choice';
-import { Stepper } from '@/components/shared/Stepper';
+import { PlusMinus } from '@/components/shared/PlusMinus';
 import { LayerChips } from '@/components/table/LayerChips';
 import { Switch } from '@/components/ui/Switch';
 import { Hint } from '@/components/ui/Text';
@@ -45,7 +45,7 @@ export function ScoringOptions({ scorer, setup, onChange }: ScoringOptionsProps)
         />
       )}
       {setup.durationSec !== undefined && (
-        <Stepper
+        <PlusMinus
           label={t('setup.duration')}
           value={setup.durationSec}
           range={DURATION_RANGE}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { TextRoom } from '@/components/layout/TextRoom';
 import { Section } from '@/components/layout/Section';
+import { TextRoom } from '@/components/layout/TextRoom';
 import { dotted } from '@/components/shared/dotted';
 import { Notice } from '@/components/shared/Notice';
 import { TableThumbnail } from '@/components/table/TableThumbnail';

@@ -7,7 +7,7 @@ import type { IconName } from '@/components/ui/Icon';
 import type { LaunchObstacle } from '@/hooks/useLaunch';
 import { useWords } from '@/hooks/useWords';
 
-import { EmptyState } from './EmptyState';
+import { Signpost } from './Signpost';
 
 type Cause = LaunchObstacle | 'crash' | 'notFound';
 
@@ -31,7 +31,7 @@ export function Trouble({
   return (
     <Screen title={t('home.title')}>
       <ScrollBody>
-        <EmptyState
+        <Signpost
           icon={ICONS[cause]}
           title={t(`trouble.${cause}.title`)}
           message={t(`trouble.${cause}.message`)}
@@ -43,7 +43,7 @@ export function Trouble({
               onPress={onWayOut}
             />
           )}
-        </EmptyState>
+        </Signpost>
       </ScrollBody>
     </Screen>
   );

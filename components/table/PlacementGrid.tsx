@@ -4,8 +4,7 @@ import { Rect } from 'react-native-svg';
 import { colors } from '@/constants/colors';
 import { useWords } from '@/hooks/useWords';
 import { NO_VALUE } from '@/i18n/formats';
-import { sum } from '@/rules/numbers';
-import { CELLS, type Placement } from '@/rules/placement';
+import { CELLS, cellShare, type Placement } from '@/rules/placement';
 
 import { NET_AT_BOTTOM } from './projection';
 import { TableDiagram } from './TableDiagram';
@@ -15,14 +14,14 @@ import { TableLayer } from './TableLayer';
 /** The table in nine cells, each shaded by its share of the balls that landed. */
 export function PlacementGrid({ placement }: { placement: Placement }): ReactElement {
   const { t, format } = useWords();
-  const total = sum(placement.cells);
   const fullest = Math.max(1, ...placement.cells);
   const cells = CELLS.map(({ depth, lane, row, column, index }) => {
     const count = placement.cells[index] ?? 0;
+    const share = cellShare(placement, index);
     return {
       count,
       name: `${t(`place.${depth}`)} ${t(`place.${lane}`)}`,
-      share: total === 0 ? NO_VALUE : format.percent(Math.round((100 * count) / total)),
+      share: share === undefined ? NO_VALUE : format.percent(share),
       box: NET_AT_BOTTOM.boxBetween(
         { x: column / 3, y: row / 3 },
         { x: (column + 1) / 3, y: (row + 1) / 3 },

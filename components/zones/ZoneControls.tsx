@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Section } from '@/components/layout/Section';
-import { Stepper } from '@/components/shared/Stepper';
+import { PlusMinus } from '@/components/shared/PlusMinus';
 import { Switch } from '@/components/ui/Switch';
 import { Hint } from '@/components/ui/Text';
 import { useWords } from '@/hooks/useWords';
@@ -35,7 +35,7 @@ export function ZoneControls({ config, onChange }: ZoneEditorProps): ReactElemen
       {size && (
         <>
           <Hint>{t('zones.dragHint')}</Hint>
-          <Stepper
+          <PlusMinus
             label={t(`zones.size.${size.field}.label`)}
             hint={t(`zones.size.${size.field}.cm`, { cm: size.cm })}
             value={size.pct}
@@ -47,7 +47,7 @@ export function ZoneControls({ config, onChange }: ZoneEditorProps): ReactElemen
         </>
       )}
       {zonesOf(config).map((zone) => (
-        <Stepper
+        <PlusMinus
           key={zone}
           label={t(`zones.bonus.${zone}`)}
           hint={t(size ? 'zones.elsewhere' : 'zones.wholeHalf')}
@@ -61,7 +61,7 @@ export function ZoneControls({ config, onChange }: ZoneEditorProps): ReactElemen
       {config.scorerType === 'exchanges' && (
         <Section title={t('zones.coefficients')}>
           {LAYERS.map((layer) => (
-            <Stepper
+            <PlusMinus
               key={layer}
               label={t(`kind.${layer}.button`)}
               value={config[COEFFICIENT_FIELDS[layer]]}

@@ -1,6 +1,5 @@
-import { createHmac, randomBytes } from 'node:crypto';
-
 import type { RateLimitPluginOptions } from '@fastify/rate-limit';
+import { createHmac, randomBytes } from 'node:crypto';
 
 export function rateLimitOptions(requestsPerMinute: number): RateLimitPluginOptions {
   const secret = randomBytes(32);

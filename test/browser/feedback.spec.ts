@@ -1,8 +1,7 @@
+import type { Page } from '@playwright/test';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
-
-import type { Page } from '@playwright/test';
 
 import { createScratchSchema, databaseSkipReason } from '@/server/test/helpers/database';
 import { startServer } from '@/server/test/helpers/server';

@@ -1,7 +1,7 @@
+import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { after, before, describe, it } from 'node:test';
-import { AndroidConfig } from 'expo/config-plugins';
 
 import { ScratchProject } from './scratch-project';
 

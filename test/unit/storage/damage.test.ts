@@ -1,6 +1,6 @@
+import { defaultConfig } from '@/rules/zones';
 import { NewerFormatError } from '@/services/storage/storage';
 import { createPhoneStore } from '@/test/stand-ins/phone-store';
-import { defaultConfig } from '@/rules/zones';
 import {
   addPupil,
   namesOf,

@@ -8,7 +8,7 @@ import { Hint, Text } from '@/components/ui/Text';
 import { useWords } from '@/hooks/useWords';
 import type { Range } from '@/rules/numbers';
 
-interface StepperProps {
+interface PlusMinusProps {
   label: string;
   hint?: string;
   value: number;
@@ -18,7 +18,7 @@ interface StepperProps {
   testID: string;
 }
 
-export function Stepper({
+export function PlusMinus({
   label,
   hint,
   value,
@@ -26,7 +26,7 @@ export function Stepper({
   show,
   onChange,
   testID,
-}: StepperProps): ReactElement {
+}: PlusMinusProps): ReactElement {
   const { t } = useWords();
   return (
     <View

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
-interface EmptyStateProps {
+interface SignpostProps {
   icon: IconName;
   title: string;
   message: string;
@@ -12,7 +12,8 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+/** Stands where there is nothing to show, and says what to do next. */
+export function Signpost({ icon, title, message, children }: SignpostProps): ReactElement {
   return (
     <View className="w-full max-w-dialog grow justify-center gap-2 self-center px-2 py-4">
       <View className="self-center rounded-full bg-primary-100 p-4">
