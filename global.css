@@ -1,3 +1,2 @@
-@tailwind base;
-@tailwind components;
+/* No base layer: react-native-web has its own reset, and this one slows every restyle. */
 @tailwind utilities;

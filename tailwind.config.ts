@@ -13,9 +13,6 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no types
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // react-native-web resets styles itself, and variables on every element slow each restyle.
-  corePlugins: { preflight: false },
-  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     fontFamily: fonts,

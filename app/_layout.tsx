@@ -8,6 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { WithSessions } from '@/components/shared/WithSessions';
 import { colors } from '@/constants/colors';
 import { useServices } from '@/hooks/useServices';
 
@@ -60,6 +61,9 @@ export function AppStack({ startAtHome }: { startAtHome: boolean }): ReactElemen
     >
       <Stack.Navigator
         layout={({ state, children }) => <StackShield state={state}>{children}</StackShield>}
+        screenLayout={({ route, children }) =>
+          route.name === 'Tabs' ? children : <WithSessions>{children}</WithSessions>
+        }
         screenOptions={{ headerShown: false }}
       >
         <Stack.Screen name="Tabs" getComponent={() => AppTabs} />

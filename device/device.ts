@@ -1,6 +1,6 @@
 import { getRandomBytes } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { Device } from '@/services/ports';
 
@@ -10,6 +10,10 @@ import { createNetwork } from './network';
 import { secrets } from './secrets';
 import { createSound } from './sound';
 import { store } from './store';
+
+// In a browser, getLocales also works out number formats, which slows the start.
+const languageCode = (): string | null =>
+  Platform.OS === 'web' ? navigator.language.replace(/-.*/, '') : getLocales()[0].languageCode;
 
 /** The real device. Each entry point adds its own feedback sender. */
 export function createDevice(): Device {
@@ -26,7 +30,7 @@ export function createDevice(): Device {
       onChange: (listener) =>
         AppState.addEventListener('change', (state) => listener(state === 'active')),
     },
-    languageCode: getLocales()[0].languageCode,
+    languageCode: languageCode(),
     randomBytes: (count) => getRandomBytes(count),
   };
 }

@@ -1,4 +1,5 @@
-import axios, { isAxiosError } from 'axios';
+// By name, so that axios is not loaded until a message is sent.
+import { create, isAxiosError } from 'axios';
 
 import { FeedbackRefused, type FeedbackSender } from '@/services/ports';
 
@@ -15,10 +16,10 @@ export function createFeedbackSender(baseURL = ''): FeedbackSender | undefined {
       const deadline = new AbortController();
       const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
       try {
-        await axios.post(
+        await create({ baseURL }).post(
           '/feedback',
           { id, text, createdAt },
-          { baseURL, signal: deadline.signal },
+          { signal: deadline.signal },
         );
         return 'sent';
       } catch (error) {

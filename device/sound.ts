@@ -5,6 +5,7 @@ import beepFile from '@/assets/sounds/beep.wav';
 import type { Sound } from '@/services/ports';
 
 const VIBRATION_MS = 800;
+const AFTER_START_MS = 1500;
 
 // One player for the app's life: a screen's own would be released before it had played.
 export function createSound(): Sound {
@@ -14,7 +15,7 @@ export function createSound(): Sound {
   let beepOwed = false;
 
   // A browser fetches the file, and the gym may have no network by the first Start.
-  if (Platform.OS === 'web') void preload(beepFile);
+  if (Platform.OS === 'web') setTimeout(() => void preload(beepFile), AFTER_START_MS);
 
   function fail(): void {
     if (beepOwed) Vibration.vibrate(VIBRATION_MS);

@@ -65,7 +65,7 @@ export function createWords(t: TFunction, language: Language, clock: Clock): Wor
     },
     change: (metric, change) => format.signed(change) + (metric === 'ratio' ? '\u00a0%' : ''),
     counts: (scorer, { hits, total }) =>
-      t(scorer === 'smash' ? 'figure.won' : 'figure.inZone', { count: hits, total }),
+      t(scorer === 'smash' ? 'figure.won' : 'figure.inZone', { hits, total }),
     zones(config) {
       const size = sizeOf(config);
       return size

@@ -95,10 +95,8 @@ export const en = {
     ratio: 'Ratio',
     balls: 'Balls',
     misses: 'Misses',
-    inZone_one: '{{count}} of {{total}} in the zone',
-    inZone_other: '{{count}} of {{total}} in the zone',
-    won_one: '{{count}} of {{total}} won',
-    won_other: '{{count}} of {{total}} won',
+    inZone: '{{hits}} of {{total}} in the zone',
+    won: '{{hits}} of {{total}} won',
     outOf: '{{hits}} of {{total}}',
   },
   change: {
@@ -486,6 +484,7 @@ export const en = {
     leave: 'Leave',
   },
   storage: {
+    loading: 'Reading the saved sessions',
     writeFailed: 'Not saved: storage is full or not answering.',
     makeRoom: 'Keep Rebond open. Erasing an old class in Settings makes room.',
     unreadable:

@@ -90,10 +90,8 @@ export const fr: typeof en = {
     ratio: 'Ratio',
     balls: 'Balles',
     misses: 'Fautes',
-    inZone_one: '{{count}} sur {{total}} dans la zone',
-    inZone_other: '{{count}} sur {{total}} dans la zone',
-    won_one: '{{count}} gagné sur {{total}}',
-    won_other: '{{count}} gagnés sur {{total}}',
+    inZone: '{{hits}} sur {{total}} dans la zone',
+    won: 'Gagnés : {{hits}} sur {{total}}',
     outOf: '{{hits}} sur {{total}}',
   },
   change: {
@@ -490,6 +488,7 @@ export const fr: typeof en = {
     leave: 'Quitter',
   },
   storage: {
+    loading: 'Lecture des manches enregistrées',
     writeFailed: 'Non enregistré : mémoire pleine ou en panne.',
     makeRoom: 'Gardez Rebond ouvert. Effacez une ancienne classe dans les Réglages.',
     unreadable:

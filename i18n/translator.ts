@@ -1,12 +1,13 @@
-// Hermes has no plural rules of its own.
-import 'intl-pluralrules';
-
 import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '@/rules/language';
 
 import { en } from './en';
 import { fr } from './fr';
+
+// Hermes has no plural rules. Elsewhere, merely loading the polyfill would slow the start.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+if (!('PluralRules' in Intl)) require('intl-pluralrules');
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -104,8 +104,8 @@ export async function openLive(
 
   // A kill in the middle of Save leaves the session both saved and open.
   const restoredId = state.getState()?.id;
-  if (restoredId && sessions.state.getState().some(({ id }) => id === restoredId))
-    void set(undefined);
+  if (restoredId) await sessions.load();
+  if (sessions.state.getState().some(({ id }) => id === restoredId)) void set(undefined);
 
   state.subscribe((session, previous) => {
     const running = session?.state === 'running';

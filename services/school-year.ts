@@ -88,6 +88,7 @@ export function createSchoolYear(
       };
     },
     async erase(erasure) {
+      await sessions.load();
       const ids = playerIdsOf(erasure);
       const erased = await storage.queue.run(`erase ${JSON.stringify(erasure)}`, async () => {
         // Unreadable data goes first: it may be what fills the store.

@@ -4,7 +4,7 @@ import { openPin, type PinService } from './pin';
 import { openPlayers, type PlayerService } from './players';
 import type { Clock, Device, Sound } from './ports';
 import { createSchoolYear, type SchoolYearService } from './school-year';
-import { openSavedSessions, type SessionService } from './sessions';
+import { createSavedSessions, type SessionService } from './sessions';
 import { openSettings, type SettingsService } from './settings';
 import { openSetups, type SetupService } from './setups';
 import { openStorage, type Storage } from './storage/storage';
@@ -36,7 +36,7 @@ export async function openServices(device: Device): Promise<Services> {
     openPin(storage, device),
     openFeedback(storage, device),
   ]);
-  const sessions = await openSavedSessions(storage, players);
+  const sessions = createSavedSessions(storage, players);
   const live = await openLive(storage, device, { sessions, settings });
   const schoolYear = createSchoolYear(storage, { players, sessions, live, setups });
   return {

@@ -15,8 +15,11 @@ const SESSIONS_PER_PAGE = 200;
 
 /** Saved sessions. Here memory changes after the write, so all that is listed is truly stored. */
 export interface SessionService {
-  /** Newest first. */
+  /** Newest first. Empty until loaded. */
   state: StoreApi<readonly Session[]>;
+  loaded: StoreApi<boolean>;
+  /** Reads the pages, once. Every write waits for it. */
+  load(): Promise<void>;
   /** Rejects when the balls cannot be read. */
   loadImpacts(session: Session): Promise<Impact[]>;
   move(id: string, playerId: string): Promise<boolean>;
@@ -29,22 +32,32 @@ export interface SessionService {
   sweep(): Promise<void>;
 }
 
-export async function openSavedSessions(
-  storage: Storage,
-  players: PlayerService,
-): Promise<SessionService> {
-  const { readable, nextPart } = await storage.readParts('sessions', sessionPageSchema);
-  const pages = new Map(readable.map(({ part, value }) => [part, value]));
-  const state = createStore<readonly Session[]>(() =>
-    inDateOrder(uniqueById([...pages.values()].flat())).reverse(),
-  );
+export function createSavedSessions(storage: Storage, players: PlayerService): SessionService {
+  const state = createStore<readonly Session[]>(() => []);
+  const loaded = createStore<boolean>(() => false);
+  const pages = new Map<number, readonly Session[]>();
+  let nextPart = 0;
+  let loading: Promise<void> | undefined;
   /** Sessions that no page lists, but whose impacts may still be stored. */
   const strays = new Set<string>();
   /** Impacts found at launch without a session: left by a kill, or those of an unreadable page. */
-  const unclaimed = new Set(impactOwnersAmong(storage.keysAtLaunch));
-  for (const { id } of state.getState()) unclaimed.delete(id);
+  const unclaimed = new Set<string>();
   /** Pages whose last write failed. On iOS it may have landed all the same. */
   const doubtful = new Set<number>();
+
+  async function readPages(): Promise<void> {
+    const found = await storage.readParts('sessions', sessionPageSchema);
+    for (const { part, value } of found.readable) pages.set(part, value);
+    nextPart = found.nextPart;
+    const all = inDateOrder(uniqueById([...pages.values()].flat())).reverse();
+    for (const id of impactOwnersAmong(storage.keysAtLaunch)) unclaimed.add(id);
+    for (const { id } of all) unclaimed.delete(id);
+    state.setState(all, true);
+    loaded.setState(true);
+    void storage.queue.run('sweep', sweep);
+  }
+
+  const load = (): Promise<void> => (loading ??= readPages());
 
   async function writePage(part: number, sessions: readonly Session[]): Promise<void> {
     const page = sessions.length > 0 ? encodeSessionPage(sessions) : undefined;
@@ -81,6 +94,7 @@ export async function openSavedSessions(
 
   async function writeNew(finished: OpenSession): Promise<void> {
     const saved: Session = { ...summarise(finished), state: 'saved' };
+    await load();
     await players.flush();
     await restorePages();
     try {
@@ -100,6 +114,7 @@ export async function openSavedSessions(
   }
 
   async function writeWithout(unwanted: (session: Session) => boolean): Promise<void> {
+    await load();
     try {
       for (const [part, sessions] of pages) {
         if (!sessions.some(unwanted)) continue;
@@ -120,6 +135,7 @@ export async function openSavedSessions(
     if (!players.state.getState().some((player) => player.id === playerId)) return;
     const moved = (sessions: readonly Session[]): Session[] =>
       sessions.map((session) => (session.id === id ? { ...session, playerId } : session));
+    await load();
     await players.flush();
     for (const [part, sessions] of pages) {
       if (sessions.some((session) => session.id === id)) await writePage(part, moved(sessions));
@@ -134,10 +150,10 @@ export async function openSavedSessions(
     return balls.map((ball, index) => scoreBall(session, ball, index));
   }
 
-  void storage.queue.run('sweep', sweep);
-
   return {
     state,
+    loaded,
+    load,
     loadImpacts,
     writeNew,
     writeWithout,

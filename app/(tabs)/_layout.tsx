@@ -1,12 +1,13 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
+import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { TabRoutes } from '@/app/routes';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { colors } from '@/constants/colors';
-import { fonts } from '@/constants/fonts';
-import { useScreenShape } from '@/hooks/useScreenShape';
-import { useWords } from '@/hooks/useWords';
+import { Later } from '@/components/layout/Later';
+import { TAB_NAMES, TabButton } from '@/components/layout/TabButton';
+import { WithSessions } from '@/components/shared/WithSessions';
+import { TextScale } from '@/components/ui/TextScale';
 
 import { HistoryTab } from './history';
 import { HomeTab } from './home';
@@ -16,45 +17,64 @@ import { SettingsTab } from './settings';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const ICONS: Record<keyof TabRoutes, IconName> = {
-  Home: 'home',
-  Players: 'people',
-  History: 'history',
-  Progress: 'show-chart',
-  Settings: 'settings',
-};
+const PRELOAD_AFTER_MS = 500;
 
-// The app's frame already keeps clear of the system bars.
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+/** Lighter than the stock bar, which redraws every icon twice on each change of screen. */
+function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const open = useCallback(
+    (name: string) => navigation.navigate(name, undefined, { merge: true }),
+    [navigation],
+  );
+
+  // The long lists are drawn while the user is still reading Home.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => ['Players', 'History'].forEach((name) => navigation.preload(name)),
+      PRELOAD_AFTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [navigation]);
+
+  return (
+    <View role="tablist" className="flex-row border-t border-outline-100 bg-background-0">
+      <TextScale max={1}>
+        {TAB_NAMES.map((name, index) => (
+          <TabButton key={name} name={name} selected={index === state.index} onOpen={open} />
+        ))}
+      </TextScale>
+    </View>
+  );
+}
+
+interface TabSceneProps {
+  name: string;
+  children: ReactNode;
+}
+
+// A browser would go on painting the other tabs behind this one, and let the keyboard into them.
+const OUT_OF_VIEW = 'web:invisible web:[content-visibility:hidden]';
+
+function TabScene({ name, children }: TabSceneProps): ReactElement {
+  const inView = useNavigationState(({ routes, index }) => routes[index]?.name === name);
+  return (
+    <View className={`flex-1 ${inView ? '' : OUT_OF_VIEW}`}>
+      {name === 'Home' ? (
+        children
+      ) : (
+        <Later unless={inView}>
+          <WithSessions>{children}</WithSessions>
+        </Later>
+      )}
+    </View>
+  );
+}
 
 export function AppTabs(): ReactElement {
-  const { t } = useWords();
-  const { wide } = useScreenShape();
   return (
     <Tabs.Navigator
-      safeAreaInsets={NO_INSETS}
-      screenOptions={({ route: { name } }) => ({
-        headerShown: false,
-        title: t(`tab.${name}`),
-        tabBarButtonTestID: `tab-${name.toLowerCase()}`,
-        tabBarIcon: ({ focused }) => (
-          <Icon name={ICONS[name]} tone={focused ? 'primary' : 'muted'} size={26} />
-        ),
-        tabBarActiveTintColor: colors.primary[700],
-        tabBarActiveBackgroundColor: colors.primary[50],
-        tabBarInactiveTintColor: colors.typography[700],
-        tabBarLabelPosition: wide ? 'beside-icon' : 'below-icon',
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: {
-          fontFamily: fonts.regular,
-          fontSize: wide ? 14 : 11,
-          lineHeight: wide ? 20 : 16,
-          fontWeight: 'normal',
-          // Reaches into the button's padding, which would cut « Historique » on a small phone.
-          minWidth: wide ? undefined : 62,
-        },
-        tabBarStyle: { height: 56 },
-      })}
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
+      screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Home" getComponent={() => HomeTab} />
       <Tabs.Screen name="Players" getComponent={() => PlayersTab} />

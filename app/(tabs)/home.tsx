@@ -6,8 +6,10 @@ import { LatestSessions } from '@/components/home/LatestSessions';
 import { OpenSessionNotice } from '@/components/home/OpenSessionNotice';
 import { ScorerTile } from '@/components/home/ScorerTile';
 import { Grid } from '@/components/layout/Grid';
+import { Later } from '@/components/layout/Later';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+import { WithSessions } from '@/components/shared/WithSessions';
 import { Button } from '@/components/ui/Button';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useWords } from '@/hooks/useWords';
@@ -53,7 +55,11 @@ export function HomeTab({ navigation }: TabScreen<'Home'>): ReactElement {
             className={share}
           />
         </View>
-        <LatestSessions onOpen={(id) => navigation.navigate('SavedSession', { id })} />
+        <Later>
+          <WithSessions>
+            <LatestSessions onOpen={(id) => navigation.navigate('SavedSession', { id })} />
+          </WithSessions>
+        </Later>
       </ScrollBody>
     </Screen>
   );

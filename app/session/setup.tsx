@@ -4,6 +4,7 @@ import { View, type ScrollView } from 'react-native';
 import { NotFound } from '@/app/not-found';
 import type { StackScreen } from '@/app/routes';
 import { OpenSessionNotice } from '@/components/home/OpenSessionNotice';
+import { Later } from '@/components/layout/Later';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Section } from '@/components/layout/Section';
@@ -67,7 +68,7 @@ function Setup({
     </Section>
   );
   const how = (
-    <>
+    <Later>
       <ScoringOptions scorer={scorer} setup={draft.setup} onChange={draft.change} />
       {draft.temporary && <TemporarySetupNotice onKeep={draft.keep} />}
       <ZoneSummary
@@ -75,7 +76,7 @@ function Setup({
         mode={draft.setup.mode}
         onEdit={() => navigation.navigate('Zones', { scorer })}
       />
-    </>
+    </Later>
   );
   const footer = anotherIsOpen ? (
     <View className="flex-1">

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useReducer, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { NotFound } from '@/app/not-found';
@@ -23,10 +23,13 @@ function ZoneEditor({ scorer, onBack }: { scorer: ScorerType; onBack: () => void
   const { zones } = useServices();
   const { landscape } = useScreenShape();
   const saved = useZoneConfig(scorer);
-  const [draft, setDraft] = useState(saved);
+  const [draft, change] = useReducer(
+    (config: ZoneConfig, changes: Partial<ZoneConfig>) => ({ ...config, ...changes }),
+    saved,
+  );
+  // During a drag the picture comes first.
+  const listed = useDeferredValue(draft);
   const guard = useLeaveGuard(zoneDifferences(saved, draft).length > 0);
-  const change = (changes: Partial<ZoneConfig>): void =>
-    setDraft((config) => ({ ...config, ...changes }));
 
   function save(): void {
     zones.save(draft);
@@ -43,7 +46,7 @@ function ZoneEditor({ scorer, onBack }: { scorer: ScorerType; onBack: () => void
           <>
             <Button
               label={t('zones.reset')}
-              onPress={() => setDraft(defaultConfig(scorer))}
+              onPress={() => change(defaultConfig(scorer))}
               testID="zones-reset"
               className="grow"
             />
@@ -62,7 +65,7 @@ function ZoneEditor({ scorer, onBack }: { scorer: ScorerType; onBack: () => void
             <ZoneCanvas config={draft} onChange={change} />
           </View>
           <ScrollBody reading>
-            <ZoneControls config={draft} onChange={change} />
+            <ZoneControls config={listed} onChange={change} />
           </ScrollBody>
         </View>
       </GuardedScreen>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Hint, Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/TextScale';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useWords } from '@/hooks/useWords';
 
@@ -18,6 +19,7 @@ export interface TopBarProps {
 export function TopBar({ title, titleLines, subtitle, onBack, action }: TopBarProps): ReactElement {
   const { t } = useWords();
   const { short, narrow } = useScreenShape();
+  const enlarged = useTextScale() > 1.25;
   return (
     <View
       className={`min-h-14 flex-row items-center gap-2 bg-background-0 px-4 ${short ? 'py-1' : 'py-3'}`}
@@ -36,7 +38,7 @@ export function TopBar({ title, titleLines, subtitle, onBack, action }: TopBarPr
       <View className="min-h-12 flex-1 justify-center">
         <Text
           role="heading"
-          variant={short || narrow ? 'heading' : 'title'}
+          variant={short || narrow || enlarged ? 'heading' : 'title'}
           numberOfLines={titleLines}
           className="text-left"
         >

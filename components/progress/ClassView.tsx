@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Later } from '@/components/layout/Later';
 import { ListBody } from '@/components/layout/ListBody';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { TextRoom } from '@/components/layout/TextRoom';
@@ -58,7 +59,11 @@ export function ClassView({
   const overviews = classOverview(pupils, group, order);
   const scored = overviews.filter((overview) => overview.sessions.length > 0).length;
   const leftOut = ofScorer.length - (group?.sessions.length ?? 0);
-  const placement = group && <UnitPlacement group={group} />;
+  const placement = group && (
+    <Later>
+      <UnitPlacement group={group} />
+    </Later>
+  );
 
   const header = (
     <View className="gap-2 pb-2">

@@ -4,6 +4,7 @@ import Svg, { G, Path } from 'react-native-svg';
 
 import { colors } from '@/constants/colors';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useScreenShape } from '@/hooks/useScreenShape';
 import { useWords } from '@/hooks/useWords';
 import type { Metric } from '@/rules/comparison';
 import { clamp } from '@/rules/numbers';
@@ -30,7 +31,13 @@ function Plot({ points, metric, width }: Series & { width: number }): ReactEleme
   const datedEvery = Math.ceil((DATE_WIDTH * 1.5) / slot);
 
   return (
-    <Svg aria-hidden width={width} height={CHART_HEIGHT}>
+    <Svg
+      aria-hidden
+      width="100%"
+      height={CHART_HEIGHT}
+      viewBox={`0 0 ${width} ${CHART_HEIGHT}`}
+      preserveAspectRatio="none"
+    >
       <Path
         d={ticks.map((tick) => `M${PLOT.left} ${y(tick)}H${width}`).join('')}
         stroke={colors.outline[100]}
@@ -64,7 +71,7 @@ function Plot({ points, metric, width }: Series & { width: number }): ReactEleme
           <SessionDot
             x={at.x}
             y={at.y}
-            radius={clamp(slot / 3, 1.5, 4.5)}
+            radius={clamp(slot / 3, comparable && !endedEarly(session) ? 1.5 : 3, 4.5)}
             hollow={!comparable}
             square={endedEarly(session)}
           />
@@ -88,6 +95,8 @@ export function ProgressChart({
   const { t } = useWords();
   const chart = useRef<View>(null);
   const [size, onLayout] = useMeasuredSize();
+  // A near guess, so that the line is there in the first frame.
+  const guessedWidth = useScreenShape().wide ? 454 : 324;
 
   function openNearest({ nativeEvent }: GestureResponderEvent): void {
     if (!chart.current) return;
@@ -108,7 +117,7 @@ export function ProgressChart({
       className="overflow-hidden"
       style={{ height: CHART_HEIGHT }}
     >
-      {size && <Plot points={points} metric={metric} width={size.width} />}
+      <Plot points={points} metric={metric} width={size?.width ?? guessedWidth} />
     </Pressable>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ResultRow } from '@/components/history/ResultRow';
 import { Columns } from '@/components/layout/Columns';
+import { Later } from '@/components/layout/Later';
 import { ChangePill } from '@/components/shared/ChangePill';
 import { ChipChoice } from '@/components/shared/ChipChoice';
 import { dotted } from '@/components/shared/dotted';
@@ -78,40 +79,48 @@ export function PupilSeries({
               )}
             </View>
             <ProgressChart points={points} metric={metric} onOpen={onOpenSession} />
-            <ChartLegend points={points} />
-            <ChipChoice
-              label={t('progress.metric')}
-              options={METRICS}
-              chosen={metric}
-              nameOf={(option) => say.metric(scorer, option)}
-              onChoose={setMetric}
-            />
-            <GroupChips groups={groups} chosen={group} onChoose={setGroupKey} />
+            <Later>
+              <ChartLegend points={points} />
+              <ChipChoice
+                label={t('progress.metric')}
+                options={METRICS}
+                chosen={metric}
+                nameOf={(option) => say.metric(scorer, option)}
+                onChoose={setMetric}
+              />
+              <GroupChips groups={groups} chosen={group} onChoose={setGroupKey} />
+            </Later>
           </Card>
-          <TrendFigures trend={trend} metric={metric} sessionCount={sessions.length} />
-          <ShowMore items={[...points].reverse()} step={8}>
-            {(shown) =>
-              shown.map(({ session, comparable, settingsChanged }) => (
-                <ResultRow
-                  key={session.id}
-                  session={session}
-                  title={say.moment(session.startedAt)}
-                  subtitle={dotted(
-                    say.counts(scorer, ratioCounts(session)),
-                    !comparable && say.format(session),
-                  )}
-                  metric={metric}
-                  comparable={comparable}
-                  settingsChanged={settingsChanged}
-                  onOpen={onOpenSession}
-                  testID="progress-row"
-                />
-              ))
-            }
-          </ShowMore>
+          <Later>
+            <TrendFigures trend={trend} metric={metric} sessionCount={sessions.length} />
+            <ShowMore items={[...points].reverse()} step={8}>
+              {(shown) =>
+                shown.map(({ session, comparable, settingsChanged }) => (
+                  <ResultRow
+                    key={session.id}
+                    session={session}
+                    title={say.moment(session.startedAt)}
+                    subtitle={dotted(
+                      say.counts(scorer, ratioCounts(session)),
+                      !comparable && say.format(session),
+                    )}
+                    metric={metric}
+                    comparable={comparable}
+                    settingsChanged={settingsChanged}
+                    onOpen={onOpenSession}
+                    testID="progress-row"
+                  />
+                ))
+              }
+            </ShowMore>
+          </Later>
         </>
       }
-      second={<UnitPlacement group={group} />}
+      second={
+        <Later>
+          <UnitPlacement group={group} />
+        </Later>
+      }
     />
   );
 }

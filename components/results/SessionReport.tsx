@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Columns } from '@/components/layout/Columns';
+import { Later } from '@/components/layout/Later';
 import { Notice } from '@/components/shared/Notice';
 import type { LoadedImpacts } from '@/hooks/useImpacts';
 import { useScreenShape } from '@/hooks/useScreenShape';
@@ -42,9 +43,11 @@ export function SessionReport({
           <Headline session={session} />
           {impacts && <InWords scorer={session.scorerType} impacts={impacts} />}
           {!wide && map}
-          <KindTotals session={session} impacts={impacts} />
-          <Misses placement={session.placement} />
-          {children}
+          <Later>
+            <KindTotals session={session} impacts={impacts} />
+            <Misses placement={session.placement} />
+            {children}
+          </Later>
         </>
       }
       second={wide && map}

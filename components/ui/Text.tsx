@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  type TextStyle,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { useTextScale } from './TextScale';
 
@@ -23,6 +28,15 @@ const TONES = {
   inverse: 'text-typography-0',
 };
 
+const sizeStyles: Record<string, TextStyle> = {};
+
+// Registered once each: in a browser an inline style costs far more than a class.
+function sizeStyle(fontSize: number, lineHeight: number): TextStyle {
+  return (sizeStyles[`${fontSize}/${lineHeight}`] ??= StyleSheet.create({
+    text: { fontSize, lineHeight },
+  }).text);
+}
+
 export type Tone = keyof typeof TONES;
 
 export interface TextProps extends Omit<NativeTextProps, 'style'> {
@@ -41,7 +55,7 @@ export function Text({
   return (
     <NativeText
       allowFontScaling={false}
-      style={{ fontSize: size * scale, lineHeight: line * scale }}
+      style={sizeStyle(size * scale, line * scale)}
       className={`min-w-0 ${font} ${TONES[tone]} ${className}`}
       {...props}
     />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Section } from '@/components/layout/Section';
 import { PlusMinus } from '@/components/shared/PlusMinus';
@@ -18,7 +18,10 @@ import {
 
 import type { ZoneEditorProps } from './ZoneCanvas';
 
-export function ZoneControls({ config, onChange }: ZoneEditorProps): ReactElement {
+export const ZoneControls = memo(function ZoneControls({
+  config,
+  onChange,
+}: ZoneEditorProps): ReactElement {
   const { t, format } = useWords();
   const size = sizeOf(config);
   return (
@@ -75,4 +78,4 @@ export function ZoneControls({ config, onChange }: ZoneEditorProps): ReactElemen
       )}
     </>
   );
-}
+});

@@ -17,6 +17,7 @@ export async function launch(
 ) {
   const device = createStandInDevice({ store, ...parts });
   const services = await openServices(device);
+  await services.sessions.load();
   await settle();
   return { ...services, device, store };
 }
