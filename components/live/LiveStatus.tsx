@@ -5,13 +5,18 @@ import { useOpenSession } from '@/hooks/useOpenSession';
 import { useWords } from '@/hooks/useWords';
 import { awaitsVerdict } from '@/rules/recording';
 
+function LatestBall({ asking }: { asking?: boolean }): string {
+  const { t } = useWords();
+  const balls = useOpenSession(({ impacts }) => impacts) ?? [];
+  const latest = balls.at(-1);
+  if (!latest) return t('count.balls', { count: 0 });
+  const name = t(asking ? 'live.wonOrLost' : `kind.${latest.kind}.name`);
+  return t('live.latestBall', { number: balls.length, name });
+}
+
 /** Names the latest ball. Always one line, so that the table never moves under a finger. */
 export function LiveStatus(): ReactElement {
-  const { t } = useWords();
-  const number = useOpenSession(({ impacts }) => impacts.length);
-  const kind = useOpenSession(({ impacts }) => impacts.at(-1)?.kind);
   const asking = useOpenSession(awaitsVerdict);
-  const name = kind && (asking ? t('live.wonOrLost') : t(`kind.${kind}.name`));
   return (
     <Text
       variant={asking ? 'label' : 'small'}
@@ -20,7 +25,7 @@ export function LiveStatus(): ReactElement {
       aria-live="polite"
       testID="ball-count"
     >
-      {name ? t('live.latestBall', { number, name }) : t('count.balls', { count: 0 })}
+      <LatestBall asking={asking} />
     </Text>
   );
 }

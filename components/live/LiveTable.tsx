@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BallMarks } from '@/components/table/BallMarks';
 import { FitTable } from '@/components/table/FitTable';
-import { projectionFor, type Projection } from '@/components/table/projection';
+import { projectionFor } from '@/components/table/projection';
 import { TableDiagram } from '@/components/table/TableDiagram';
-import { TableLayer } from '@/components/table/TableLayer';
 import { Card } from '@/components/ui/Card';
 import { Hint, Text } from '@/components/ui/Text';
 import { useOpenSession } from '@/hooks/useOpenSession';
@@ -16,12 +14,8 @@ import { isOnTable, roundPoint, type QuarterTurns } from '@/rules/table';
 import type { ZoneConfig } from '@/rules/zones';
 
 import { BallSpots } from './BallSpots';
+import { LiveMarks } from './LiveMarks';
 import { useTouchTarget } from './TouchSurface';
-
-function LiveMarks({ projection }: { projection: Projection }): ReactElement {
-  const balls = useOpenSession(({ impacts }) => impacts) ?? [];
-  return <BallMarks balls={balls} projection={projection} ringLatest />;
-}
 
 /** Says why the table takes no taps. */
 function Veil(): ReactNode {
@@ -55,10 +49,10 @@ export function LiveTable({
 
   const diagram = useTouchTarget((spot) => {
     const point = roundPoint(projection.toTable(spot));
+    const onTable = isOnTable(point);
+    if (onTable) live.tap(point);
     // The margin waits for the release: a thumb that grips the tablet is not an out ball.
-    if (!isOnTable(point)) return () => live.tap(point);
-    live.tap(point);
-    return undefined;
+    return () => !onTable && live.tap(point);
   });
 
   return (
@@ -70,9 +64,7 @@ export function LiveTable({
         config={config}
         testID="table"
       >
-        <TableLayer projection={projection}>
-          <LiveMarks projection={projection} />
-        </TableLayer>
+        <LiveMarks projection={projection} />
         <BallSpots projection={projection} />
         <Veil />
       </TableDiagram>

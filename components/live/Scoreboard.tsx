@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CARD } from '@/components/ui/Card';
-import { Text, type TextProps } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { useOpenSession } from '@/hooks/useOpenSession';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useWords } from '@/hooks/useWords';
@@ -11,14 +11,14 @@ import { ratioCounts, scoreOf, tallyOf, type Tally } from '@/rules/tally';
 
 import { LiveClock } from './LiveClock';
 
-/** A text that follows the tally by itself, so that a tap redraws nothing around it. */
-function Reading({ of, ...text }: TextProps & { of: (tally: Tally) => string }): ReactElement {
-  const reading = useOpenSession(({ scorerType, impacts }) => of(tallyOf(scorerType, impacts)));
-  return (
-    <Text numberOfLines={1} {...text}>
-      {reading}
-    </Text>
-  );
+interface ReadingProps {
+  scorer: ScorerType;
+  of: (tally: Tally) => string;
+}
+
+/** A bare string that follows the tally, so that a tap redraws nothing around it. */
+function Reading({ scorer, of }: ReadingProps): string {
+  return of(tallyOf(scorer, useOpenSession(({ impacts }) => impacts) ?? []));
 }
 
 export function Scoreboard({ scorer }: { scorer: ScorerType }): ReactElement {
@@ -43,17 +43,35 @@ export function Scoreboard({ scorer }: { scorer: ScorerType }): ReactElement {
           <Text variant={note} tone="muted" numberOfLines={1}>
             {t(scorer === 'smash' ? 'figure.smashes' : 'live.score')}
           </Text>
-          <Reading variant={figure} of={(tally) => format.number(scoreOf(tally))} testID="score" />
+          <Text
+            numberOfLines={1}
+            variant={figure}
+
+            testID="score"
+          >
+            <Reading scorer={scorer} of={(tally) => format.number(scoreOf(tally))} />
+          </Text>
           {scorer === 'smash' && (
-            <Reading variant={note} tone="muted" of={({ bonusScore }) => say.points(bonusScore)} />
+            <Text numberOfLines={1} variant={note} tone="muted">
+              <Reading scorer={scorer} of={({ bonusScore }) => say.points(bonusScore)} />
+            </Text>
           )}
         </View>
         <View className={`${card} ${stacked ? '' : 'flex-[3]'}`}>
           <Text variant={note} tone="muted">
             {t('figure.ratio')}
           </Text>
-          <Reading variant={figure} of={({ ratio }) => format.ratio(ratio)} testID="ratio" />
-          <Reading variant={note} tone="muted" of={counts} />
+          <Text
+            numberOfLines={1}
+            variant={figure}
+
+            testID="ratio"
+          >
+            <Reading scorer={scorer} of={({ ratio }) => format.ratio(ratio)} />
+          </Text>
+          <Text numberOfLines={1} variant={note} tone="muted">
+            <Reading scorer={scorer} of={counts} />
+          </Text>
         </View>
       </View>
     </View>

@@ -40,6 +40,12 @@ export function TouchSurface({ children }: { children: ReactNode }): ReactElemen
   const routing = use(Routing);
   // The second touch of a double tap on Start is not a ball.
   const settled = useSettled(DOUBLE_TAP_MS);
+
+  // A browser would search the page for a place to put its caret after every ball.
+  useLayoutEffect(() => {
+    if (Platform.OS === 'web') getSelection()?.removeAllRanges();
+  }, []);
+
   return (
     <View
       testID="live"

@@ -9,7 +9,7 @@ export interface Finger {
 
 /**
  * Told where a finger landed, in fractions of the target, and whether another was already down.
- * What it returns is called if that finger lifts soon.
+ * It takes the finger by returning what to do if that finger lifts soon.
  */
 export type OnFingerDown = (spot: Point, crowded: boolean) => (() => void) | undefined;
 

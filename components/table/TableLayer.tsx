@@ -4,16 +4,19 @@ import Svg from 'react-native-svg';
 
 import type { Projection } from './projection';
 
-/** One sheet of the diagram. Android redraws a whole SVG on any change, so each has its own. */
-export function TableLayer({
-  projection,
-  children,
-}: {
+interface TableLayerProps {
   projection: Projection;
+  changesOften?: boolean;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** One sheet of the diagram. Any change redraws a whole SVG, so what changes has its own. */
+export function TableLayer({ projection, changesOften, children }: TableLayerProps): ReactElement {
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-0">
+    <View
+      aria-hidden
+      className={`pointer-events-none absolute inset-0 ${changesOften ? 'web:block web:will-change-transform' : ''}`}
+    >
       <Svg width="100%" height="100%" viewBox={`0 0 ${projection.width} ${projection.height}`}>
         {children}
       </Svg>

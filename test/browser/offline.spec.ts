@@ -8,8 +8,11 @@ test('a whole session is set up, played to the beep, saved and read offline', as
   page,
   context,
 }) => {
+  const beepFetched = page.waitForEvent('requestfinished', (request) =>
+    request.url().endsWith('.wav'),
+  );
   await launch(page);
-  await page.waitForLoadState('networkidle');
+  await beepFetched;
   await expect(find(page, 'scorer-rear')).toBeVisible();
   const beeps = await listenForBeeps(page);
   const missing: string[] = [];

@@ -20,7 +20,7 @@ export async function inspect(
 ): Promise<Visit> {
   await page.setViewportSize({ width, height });
   await page.addInitScript(
-    (code) => Object.defineProperty(navigator, 'languages', { value: [code] }),
+    (code) => Object.defineProperty(navigator, 'language', { value: code }),
     language,
   );
   const browser = await page.context().newCDPSession(page);

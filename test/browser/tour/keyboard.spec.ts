@@ -23,3 +23,21 @@ test('the space bar works a choice and a switch', async ({ page }) => {
   await page.getByRole('switch', { name: 'No time limit' }).press('Space');
   await expect(page.getByRole('switch', { name: 'No time limit' })).toBeChecked();
 });
+
+test('the keyboard never wanders into a tab that is out of view', async ({ page }) => {
+  await page.goto('/');
+  await find(page, 'tab-history').press('Enter');
+  await page.getByRole('button', { name: 'Start a session' }).focus();
+  const reached = new Set<string | undefined>();
+  for (let presses = 0; presses < 16; presses++) {
+    await page.keyboard.press('Tab');
+    reached.add(await page.evaluate(() => (document.activeElement as HTMLElement).dataset.testid));
+  }
+  expect([...reached].filter(Boolean)).toEqual([
+    'tab-home',
+    'tab-players',
+    'tab-history',
+    'tab-progress',
+    'tab-settings',
+  ]);
+});
