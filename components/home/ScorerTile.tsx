@@ -55,7 +55,7 @@ export function ScorerTile({
           ))}
       </TableThumbnail>
       <Text variant={narrow ? 'label' : 'strong'} className="mt-2 max-w-full text-center">
-        {enlarged ? name.replace('/', '/ ') : name}
+        {enlarged ? name.replace('/', ' / ') : name}
       </Text>
       <Hint className="max-w-full text-center">{t(`scorer.${scorer}.aim`)}</Hint>
     </Pressable>

@@ -70,7 +70,8 @@ export function PlayerTiles({
   onChoose,
 }: PlayerTilesProps): ReactElement {
   const { t } = useWords();
-  const { narrow } = useScreenShape();
+  const { narrow, short, landscape } = useScreenShape();
+  const columns = landscape && !short ? 4 : 3;
   const { classes, className, members } = useRoster(players, wantedClass);
   return (
     <>
@@ -85,7 +86,7 @@ export function PlayerTiles({
       <ShowMore key={className} items={members} step={className || members.length <= 40 ? 40 : 18}>
         {(shown) => (
           <View role="radiogroup" aria-label={t('setup.player')}>
-            <Grid columns={narrow ? 2 : 3}>
+            <Grid columns={narrow ? 2 : columns}>
               {shown.map((player) => (
                 <Tile
                   key={player.id}

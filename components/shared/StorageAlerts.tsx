@@ -14,7 +14,7 @@ import { useWords } from '@/hooks/useWords';
 function Strip({ message, ...button }: ButtonProps & { message: string }): ReactElement {
   const { narrow } = useScreenShape();
   return (
-    <View role="alert" className="flex-row items-center gap-2 bg-error-700 py-0.5 pl-4 pr-0.5">
+    <View role="alert" className="flex-row items-center gap-2 bg-error-700 py-1 pl-4 pr-2">
       <Text variant={narrow ? 'caption' : 'small'} tone="inverse" className="flex-1 py-1">
         {message}
       </Text>
