@@ -43,7 +43,7 @@ export function KindButton({ kind, crowded }: KindButtonProps): ReactElement {
           {t(`kind.${kind}.button`)}
         </Text>
       </View>
-      <Text variant="caption" tone="muted" className="text-center">
+      <Text variant="caption" tone="muted" className="px-0.5 text-center">
         {t(`kind.${kind}.caption`)}
       </Text>
     </Pressable>

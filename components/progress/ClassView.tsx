@@ -116,7 +116,7 @@ export function ClassView({
               scorer={scorer}
               metric={group ? metricOf(group) : 'score'}
               thresholds={thresholds[scorer]}
-              onPress={() => onOpenPupil(item.player.id, scorer)}
+              onOpen={onOpenPupil}
             />
           )}
         />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { TextRoom } from '@/components/layout/TextRoom';
@@ -54,15 +54,15 @@ interface PupilSummaryProps {
   scorer: ScorerType;
   metric: Metric;
   thresholds?: Thresholds;
-  onPress: () => void;
+  onOpen: (playerId: string, scorer: ScorerType) => void;
 }
 
-export function PupilSummary({
+export const PupilSummary = memo(function PupilSummary({
   overview,
   scorer,
   metric,
   thresholds,
-  onPress,
+  onOpen,
 }: PupilSummaryProps): ReactElement {
   const { t, say } = useWords();
   const { player, sessions, trend, otherSettings } = overview;
@@ -72,7 +72,7 @@ export function PupilSummary({
   return (
     <Pressable
       role="button"
-      onPress={onPress}
+      onPress={() => onOpen(player.id, scorer)}
       testID="class-row"
       className={`${CARD} mb-2 min-h-12 justify-center gap-1 px-4 py-2.5 active:bg-background-100`}
     >
@@ -117,4 +117,4 @@ export function PupilSummary({
       )}
     </Pressable>
   );
-}
+});
