@@ -1,4 +1,4 @@
-import { useDeferredValue, useReducer, type ReactElement } from 'react';
+import { useReducer, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { NotFound } from '@/app/not-found';
@@ -27,8 +27,6 @@ function ZoneEditor({ scorer, onBack }: { scorer: ScorerType; onBack: () => void
     (config: ZoneConfig, changes: Partial<ZoneConfig>) => ({ ...config, ...changes }),
     saved,
   );
-  // During a drag the picture comes first.
-  const listed = useDeferredValue(draft);
   const guard = useLeaveGuard(zoneDifferences(saved, draft).length > 0);
 
   function save(): void {
@@ -65,7 +63,7 @@ function ZoneEditor({ scorer, onBack }: { scorer: ScorerType; onBack: () => void
             <ZoneCanvas config={draft} onChange={change} />
           </View>
           <ScrollBody reading>
-            <ZoneControls config={listed} onChange={change} />
+            <ZoneControls config={draft} onChange={change} />
           </ScrollBody>
         </View>
       </GuardedScreen>

@@ -1,27 +1,15 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Section } from '@/components/layout/Section';
 import { PlusMinus } from '@/components/shared/PlusMinus';
 import { Switch } from '@/components/ui/Switch';
 import { Hint } from '@/components/ui/Text';
 import { useWords } from '@/hooks/useWords';
-import { LAYERS } from '@/rules/scorers';
-import {
-  BONUS_RANGE,
-  bonusOf,
-  COEFFICIENT_FIELDS,
-  COEFFICIENT_RANGE,
-  offersDeepZone,
-  sizeOf,
-  zonesOf,
-} from '@/rules/zones';
+import { offersDeepZone, sizeOf } from '@/rules/zones';
 
 import type { ZoneEditorProps } from './ZoneCanvas';
+import { ZoneWorth } from './ZoneWorth';
 
-export const ZoneControls = memo(function ZoneControls({
-  config,
-  onChange,
-}: ZoneEditorProps): ReactElement {
+export function ZoneControls({ config, onChange }: ZoneEditorProps): ReactElement {
   const { t, format } = useWords();
   const size = sizeOf(config);
   return (
@@ -49,33 +37,7 @@ export const ZoneControls = memo(function ZoneControls({
           />
         </>
       )}
-      {zonesOf(config).map((zone) => (
-        <PlusMinus
-          key={zone}
-          label={t(`zones.bonus.${zone}`)}
-          hint={t(size ? 'zones.elsewhere' : 'zones.wholeHalf')}
-          value={bonusOf(config, zone)}
-          range={BONUS_RANGE}
-          show={format.number}
-          onChange={(bonus) => onChange({ zoneBonuses: { ...config.zoneBonuses, [zone]: bonus } })}
-          testID={`bonus-${zone}`}
-        />
-      ))}
-      {config.scorerType === 'exchanges' && (
-        <Section title={t('zones.coefficients')}>
-          {LAYERS.map((layer) => (
-            <PlusMinus
-              key={layer}
-              label={t(`kind.${layer}.button`)}
-              value={config[COEFFICIENT_FIELDS[layer]]}
-              range={COEFFICIENT_RANGE}
-              show={(value) => `×${format.number(value)}`}
-              onChange={(value) => onChange({ [COEFFICIENT_FIELDS[layer]]: value })}
-              testID={`coefficient-${layer}`}
-            />
-          ))}
-        </Section>
-      )}
+      <ZoneWorth config={config} onChange={onChange} />
     </>
   );
-});
+}

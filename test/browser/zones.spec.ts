@@ -80,3 +80,17 @@ test('with the deep zone off, Setup warns that the ratio is always full', async 
   await option(page, 'Ratio').tap();
   await expect(text(page, 'every ball on the table is on target')).toBeVisible();
 });
+
+test('each quick press of a stepper counts, and shows at once', async ({ page }) => {
+  await page.goto('/zones/rear');
+  const shown = await find(page, 'bonus-rear-plus').evaluate(async (plus: HTMLElement) => {
+    const values = [];
+    for (let presses = 0; presses < 3; presses++) {
+      plus.click();
+      await Promise.resolve();
+      values.push(plus.previousElementSibling?.textContent);
+    }
+    return values;
+  });
+  expect(shown).toEqual(['4', '5', '6']);
+});
