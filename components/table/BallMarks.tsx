@@ -15,8 +15,8 @@ const EDGE = 40;
 
 /** Misses with no position share a corner of the margin. */
 const cornerSpot = (index: number): Point => ({
-  x: 60 + 75 * (index % 2),
-  y: index % 4 < 2 ? 60 : 135,
+  x: 80 + 62 * (index % 2),
+  y: index % 4 < 2 ? 80 : 142,
 });
 
 interface Drawing {

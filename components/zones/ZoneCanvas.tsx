@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { startTransition, useOptimistic, useRef, type ReactElement } from 'react';
 import type { View } from 'react-native';
 
 import { FitTable } from '@/components/table/FitTable';
@@ -14,10 +14,20 @@ export interface ZoneEditorProps {
   onChange: (changes: Partial<ZoneConfig>) => void;
 }
 
-export function ZoneCanvas({ config, onChange }: ZoneEditorProps): ReactElement {
+export function ZoneCanvas({ config: draft, onChange }: ZoneEditorProps): ReactElement {
   const { t, say } = useWords();
   const diagram = useRef<View>(null);
+  const [config, showAtOnce] = useOptimistic(draft);
   const size = sizeOf(config);
+
+  // The picture follows the finger; the rest of the screen catches up between frames.
+  function resize(changes: Partial<ZoneConfig>): void {
+    startTransition(() => {
+      showAtOnce({ ...config, ...changes });
+      onChange(changes);
+    });
+  }
+
   return (
     <FitTable projection={NET_AT_BOTTOM}>
       <TableDiagram
@@ -34,7 +44,7 @@ export function ZoneCanvas({ config, onChange }: ZoneEditorProps): ReactElement 
               zone={zone}
               size={size}
               diagram={diagram}
-              onResize={(pct) => onChange({ [size.field]: pct })}
+              onResize={(pct) => resize({ [size.field]: pct })}
             />
           ))}
       </TableDiagram>
