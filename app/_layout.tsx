@@ -29,9 +29,7 @@ const theme: Theme = {
   ...DefaultTheme,
   colors: {
     ...DefaultTheme.colors,
-    primary: colors.primary[600],
     background: colors.background[50],
-    border: colors.outline[100],
   },
 };
 

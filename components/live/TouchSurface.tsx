@@ -8,22 +8,12 @@ import {
 } from 'react';
 import { Platform, View } from 'react-native';
 
+import { boundsOf } from '@/components/layout/bounds';
 import { DOUBLE_TAP_MS } from '@/constants/timing';
 import { useSettled } from '@/hooks/useSettled';
 
-import type { Bounds, OnFingerDown } from './touch-routing';
+import type { OnFingerDown } from './touch-routing';
 import { Routing } from './TouchRouter';
-
-/**
- * On a phone, touches and `measure` count from the root view, and `getBoundingClientRect` from the
- * window. In a browser, `measure` answers too late.
- */
-function boundsOf(view: View | null): Bounds | undefined {
-  if (Platform.OS === 'web') return view?.getBoundingClientRect();
-  let bounds: Bounds | undefined;
-  view?.measure((_x, _y, width, height, left, top) => (bounds = { left, top, width, height }));
-  return bounds;
-}
 
 /** Gives the view that takes the returned ref every finger that lands on it. */
 export function useTouchTarget(onDown: OnFingerDown): RefObject<View | null> {

@@ -1,3 +1,4 @@
+import type { Bounds } from '@/components/layout/bounds';
 import { BRIEF_TOUCH_MS } from '@/constants/timing';
 import type { Point } from '@/rules/table';
 
@@ -12,13 +13,6 @@ export interface Finger {
  * It takes the finger by returning what to do if that finger lifts soon.
  */
 export type OnFingerDown = (spot: Point, crowded: boolean) => (() => void) | undefined;
-
-export interface Bounds {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
 
 interface Target {
   bounds(): Bounds | undefined;

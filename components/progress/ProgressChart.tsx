@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { Pressable, type GestureResponderEvent, type View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
+import { boundsOf } from '@/components/layout/bounds';
 import { colors } from '@/constants/colors';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useScreenShape } from '@/hooks/useScreenShape';
@@ -99,8 +100,9 @@ export function ProgressChart({
   const guessedWidth = useScreenShape().wide ? 454 : 324;
 
   function openNearest({ nativeEvent }: GestureResponderEvent): void {
-    if (!chart.current) return;
-    const { left, width } = chart.current.getBoundingClientRect();
+    const bounds = boundsOf(chart.current);
+    if (!bounds) return;
+    const { left, width } = bounds;
     const nearest = points[chartScale(points, metric, width).indexAt(nativeEvent.pageX - left)];
     if (nearest) onOpen(nearest.session.id);
   }

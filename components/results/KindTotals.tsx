@@ -23,7 +23,7 @@ export function KindTotals({
       {recordedKinds(session).map((kind) => (
         <View key={kind} testID={`total-${kind}`} className="flex-row items-center gap-2">
           <MarkIcon kind={kind} />
-          <Text className="min-w-0 flex-1">{t(`kind.${kind}.total`)}</Text>
+          <Text className="flex-1">{t(`kind.${kind}.total`)}</Text>
           <Text variant="strong">{session.counts[kind]}</Text>
           <Hint className="min-w-16 text-right">
             {impacts && say.points(subtotalOf(session.scorerType, impacts, [kind]).bonusScore)}
