@@ -1,6 +1,3 @@
-// By name, so that axios is not loaded until a message is sent.
-import { create, isAxiosError } from 'axios';
-
 import { FeedbackRefused, type FeedbackSender } from '@/services/ports';
 
 const TIMEOUT_MS = 10_000;
@@ -12,6 +9,8 @@ export function createFeedbackSender(baseURL = ''): FeedbackSender | undefined {
   if (!SECURE_OR_LOOPBACK.test(baseURL)) return undefined;
   return {
     async send({ id, text, createdAt }) {
+      // Kept out of the start. If a browser cannot fetch it, the message stays queued.
+      const { create, isAxiosError } = await import('axios');
       // On iOS axios's own timeout restarts with every byte, so a slow answer would hold the queue.
       const deadline = new AbortController();
       const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);

@@ -1,31 +1,26 @@
-import type { i18n } from 'i18next';
 import { useEffect, useState } from 'react';
 
-import { createTranslator } from '@/i18n/translator';
-import { languageFor } from '@/rules/language';
 import type { Device } from '@/services/ports';
 import { openServices, type Services } from '@/services/services';
 import { NewerFormatError } from '@/services/storage/storage';
 
 export type LaunchObstacle = 'otherTab' | 'newerData' | 'noStorage';
 
-interface Launch {
-  translator: i18n;
+export interface Launch {
   services?: Services;
   obstacle?: LaunchObstacle;
   retry?: () => void;
 }
 
 /** Claims the store and opens the services, or says what stands in the way. */
-export function useLaunch(device: Device): Launch {
-  const [translator] = useState(() => createTranslator(languageFor(device.languageCode)));
-  const [outcome, setOutcome] = useState<Omit<Launch, 'translator'>>({});
+export function useLaunch(device: Device): Launch | undefined {
+  const [outcome, setOutcome] = useState<Launch>();
 
   useEffect(() => {
     let claimed = false;
 
     function retry(): void {
-      setOutcome({});
+      setOutcome(undefined);
       void launch();
     }
 
@@ -33,12 +28,7 @@ export function useLaunch(device: Device): Launch {
       try {
         if (!claimed) await device.store.claim(() => setOutcome({ obstacle: 'otherTab' }));
         claimed = true;
-        const services = await openServices(device);
-        await translator.changeLanguage(services.settings.state.getState().language);
-        services.settings.state.subscribe(({ language }, before) => {
-          if (language !== before.language) void translator.changeLanguage(language);
-        });
-        setOutcome({ services });
+        setOutcome({ services: await openServices(device) });
       } catch (error) {
         setOutcome(
           error instanceof NewerFormatError
@@ -49,7 +39,7 @@ export function useLaunch(device: Device): Launch {
     }
 
     void launch();
-  }, [device, translator]);
+  }, [device]);
 
-  return { translator, ...outcome };
+  return outcome;
 }

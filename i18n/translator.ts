@@ -17,10 +17,6 @@ declare module 'i18next' {
 
 export function createTranslator(language: Language): i18n {
   const translator = createInstance();
-  // Screen readers in a browser take their voice from the page's language.
-  translator.on('languageChanged', (changed) => {
-    if (typeof document !== 'undefined') document.documentElement.lang = changed;
-  });
   void translator.init({
     lng: language,
     resources: { en: { translation: en }, fr: { translation: fr } },
