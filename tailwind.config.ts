@@ -13,6 +13,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no types
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise each colour goes through a variable, which slows every restyle.
+  future: { disableColorOpacityUtilitiesByDefault: true },
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     fontFamily: fonts,

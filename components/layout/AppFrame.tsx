@@ -14,7 +14,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
       <KeyboardAvoidingView
         behavior="padding"
         testID="screen-edge"
-        className="flex-1 bg-background-0"
+        className="flex-1 select-none bg-background-0"
       >
         <View
           className="flex-1"

@@ -3,7 +3,8 @@ import type { ComponentProps, ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { Text, type Tone } from './Text';
+import { Text } from './Text';
+import type { Tone } from './tones';
 
 const BaseButton = createButton({
   Root: Pressable,

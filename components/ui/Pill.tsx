@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Text } from './Text';
 
@@ -21,10 +20,12 @@ export function Pill({
   tone?: PillTone;
 }): ReactElement {
   return (
-    <View className={`max-w-full rounded-2xl px-2.5 py-1 ${GROUNDS[tone]}`}>
-      <Text variant="label" tone={tone}>
-        {label}
-      </Text>
-    </View>
+    <Text
+      variant="label"
+      tone={tone}
+      className={`max-w-full shrink-0 rounded-2xl px-2.5 py-1 ${GROUNDS[tone]}`}
+    >
+      {label}
+    </Text>
   );
 }

@@ -6,57 +6,50 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
+import { fonts } from '@/constants/fonts';
+
 import { useTextScale } from './TextScale';
+import { TONES, type Tone } from './tones';
 
 const VARIANTS = {
-  figure: { font: 'font-strong', size: 30, line: 38 },
-  title: { font: 'font-strong', size: 24, line: 32 },
-  heading: { font: 'font-strong', size: 18, line: 26 },
-  strong: { font: 'font-strong', size: 16, line: 22 },
-  body: { font: 'font-regular', size: 16, line: 24 },
-  label: { font: 'font-strong', size: 14, line: 20 },
-  small: { font: 'font-regular', size: 14, line: 20 },
-  caption: { font: 'font-regular', size: 12, line: 16 },
+  figure: { font: fonts.strong, size: 30, line: 38 },
+  title: { font: fonts.strong, size: 24, line: 32 },
+  heading: { font: fonts.strong, size: 18, line: 26 },
+  strong: { font: fonts.strong, size: 16, line: 22 },
+  body: { font: fonts.regular, size: 16, line: 24 },
+  label: { font: fonts.strong, size: 14, line: 20 },
+  small: { font: fonts.regular, size: 14, line: 20 },
+  caption: { font: fonts.regular, size: 12, line: 16 },
 };
 
-const TONES = {
-  plain: 'text-typography-900',
-  muted: 'text-typography-700',
-  primary: 'text-primary-700',
-  error: 'text-error-700',
-  warning: 'text-warning-800',
-  inverse: 'text-typography-0',
-};
+const toneStyles = StyleSheet.create(TONES);
+const sheets: Record<number, Record<string, TextStyle>> = {};
 
-const sizeStyles: Record<string, TextStyle> = {};
-
-// Registered once each: in a browser an inline style costs far more than a class.
-function sizeStyle(fontSize: number, lineHeight: number): TextStyle {
-  return (sizeStyles[`${fontSize}/${lineHeight}`] ??= StyleSheet.create({
-    text: { fontSize, lineHeight },
-  }).text);
+// One sheet for each scale: in a browser an inline style costs far more than a class.
+function variantStyles(scale: number): Record<string, TextStyle> {
+  return (sheets[scale] ??= StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(VARIANTS).map(([variant, { font, size, line }]) => [
+        variant,
+        { fontFamily: font, fontSize: size * scale, lineHeight: line * scale, minWidth: 0 },
+      ]),
+    ),
+  ));
 }
-
-export type Tone = keyof typeof TONES;
 
 export interface TextProps extends Omit<NativeTextProps, 'style'> {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
 }
 
-export function Text({
-  variant = 'body',
-  tone = 'plain',
-  className = '',
-  ...props
-}: TextProps): ReactElement {
-  const { font, size, line } = VARIANTS[variant];
+export function Text({ variant = 'body', tone = 'plain', ...props }: TextProps): ReactElement {
   const scale = useTextScale();
   return (
     <NativeText
+      // Most text has no class, and is drawn sooner without NativeWind's wrapper.
+      cssInterop={props.className === undefined ? false : undefined}
       allowFontScaling={false}
-      style={sizeStyle(size * scale, line * scale)}
-      className={`min-w-0 ${font} ${TONES[tone]} ${className}`}
+      style={[variantStyles(scale)[variant], toneStyles[tone]]}
       {...props}
     />
   );
