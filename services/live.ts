@@ -74,8 +74,11 @@ export async function openLive(
     if (after !== timed) onAccepted?.();
   }
 
-  function tick(running: OpenSession): void {
-    const session = advance(running, clock.monotonic());
+  function tick(): void {
+    nextTick = undefined;
+    const before = state.getState();
+    if (before?.state !== 'running') return;
+    const session = advance(before, clock.monotonic());
     const due =
       session.state === 'finished' || elapsedSeconds(session) % CLOCK_STORED_EVERY_SEC === 0;
     if (due) void set(session);
@@ -110,9 +113,12 @@ export async function openLive(
   state.subscribe((session, previous) => {
     const running = session?.state === 'running';
     const wasRunning = previous?.state === 'running';
-    clearTimeout(nextTick);
-    if (running)
-      nextTick = setTimeout(() => tick(session), Math.ceil(1000 - (session.elapsedMs % 1000)));
+    if (running) {
+      nextTick ??= setTimeout(tick, Math.ceil(1000 - (session.elapsedMs % 1000)));
+    } else {
+      clearTimeout(nextTick);
+      nextTick = undefined;
+    }
     if (running !== wasRunning) keepAwake.set(running);
     if (!settings.state.getState().soundOn) return;
     if (running && !wasRunning) sound.prepare();

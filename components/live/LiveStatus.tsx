@@ -1,31 +1,34 @@
 import type { ReactElement } from 'react';
 
-import { Text } from '@/components/ui/Text';
 import { useOpenSession } from '@/hooks/useOpenSession';
 import { useWords } from '@/hooks/useWords';
 import { awaitsVerdict } from '@/rules/recording';
 
-function LatestBall({ asking }: { asking?: boolean }): string {
+import { Readout } from './Readout';
+
+function LatestBall({ name }: { name: string }): string {
   const { t } = useWords();
-  const balls = useOpenSession(({ impacts }) => impacts) ?? [];
-  const latest = balls.at(-1);
-  if (!latest) return t('count.balls', { count: 0 });
-  const name = t(asking ? 'live.wonOrLost' : `kind.${latest.kind}.name`);
-  return t('live.latestBall', { number: balls.length, name });
+  const number = useOpenSession(({ impacts }) => impacts.length);
+  return t('live.latestBall', { number, name });
 }
 
 /** Names the latest ball. Always one line, so that the table never moves under a finger. */
 export function LiveStatus(): ReactElement {
+  const { t } = useWords();
   const asking = useOpenSession(awaitsVerdict);
+  const kind = useOpenSession(({ impacts }) => impacts.at(-1)?.kind);
   return (
-    <Text
+    <Readout
       variant={asking ? 'label' : 'small'}
       tone={asking ? 'primary' : 'muted'}
-      numberOfLines={1}
       aria-live="polite"
       testID="ball-count"
     >
-      <LatestBall asking={asking} />
-    </Text>
+      {kind ? (
+        <LatestBall name={t(asking ? 'live.wonOrLost' : `kind.${kind}.name`)} />
+      ) : (
+        t('count.balls', { count: 0 })
+      )}
+    </Readout>
   );
 }

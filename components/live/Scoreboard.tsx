@@ -10,6 +10,7 @@ import type { ScorerType } from '@/rules/scorers';
 import { ratioCounts, scoreOf, tallyOf, type Tally } from '@/rules/tally';
 
 import { LiveClock } from './LiveClock';
+import { Readout } from './Readout';
 
 interface ReadingProps {
   scorer: ScorerType;
@@ -43,35 +44,25 @@ export function Scoreboard({ scorer }: { scorer: ScorerType }): ReactElement {
           <Text variant={note} tone="muted" numberOfLines={1}>
             {t(scorer === 'smash' ? 'figure.smashes' : 'live.score')}
           </Text>
-          <Text
-            numberOfLines={1}
-            variant={figure}
-
-            testID="score"
-          >
+          <Readout variant={figure} testID="score">
             <Reading scorer={scorer} of={(tally) => format.number(scoreOf(tally))} />
-          </Text>
+          </Readout>
           {scorer === 'smash' && (
-            <Text numberOfLines={1} variant={note} tone="muted">
+            <Readout variant={note} tone="muted">
               <Reading scorer={scorer} of={({ bonusScore }) => say.points(bonusScore)} />
-            </Text>
+            </Readout>
           )}
         </View>
         <View className={`${card} ${stacked ? '' : 'flex-[3]'}`}>
           <Text variant={note} tone="muted">
             {t('figure.ratio')}
           </Text>
-          <Text
-            numberOfLines={1}
-            variant={figure}
-
-            testID="ratio"
-          >
+          <Readout variant={figure} testID="ratio">
             <Reading scorer={scorer} of={({ ratio }) => format.ratio(ratio)} />
-          </Text>
-          <Text numberOfLines={1} variant={note} tone="muted">
+          </Readout>
+          <Readout variant={note} tone="muted">
             <Reading scorer={scorer} of={counts} />
-          </Text>
+          </Readout>
         </View>
       </View>
     </View>

@@ -39,7 +39,7 @@ export function TouchSurface({ children }: { children: ReactNode }): ReactElemen
   return (
     <View
       testID="live"
-      className="flex-1 touch-none select-none"
+      className="flex-1 touch-none"
       style={{ pointerEvents: settled ? 'auto' : 'none' }}
     >
       <Routing value={settled ? routing : undefined}>{children}</Routing>

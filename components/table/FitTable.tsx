@@ -16,7 +16,11 @@ export function FitTable({
   const [room, onLayout] = useMeasuredSize();
   const proportion = projection.width / projection.height;
   return (
-    <View onLayout={onLayout} testID="table-room" className="flex-1 items-center justify-center">
+    <View
+      onLayout={onLayout}
+      testID="table-room"
+      className="flex-1 items-center justify-center web:z-10"
+    >
       {room && (
         <View
           className="absolute"

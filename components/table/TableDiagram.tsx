@@ -33,7 +33,7 @@ export function TableDiagram({
   return (
     <View
       ref={ref}
-      className="w-full select-none rounded-xl bg-table-margin"
+      className="w-full rounded-xl bg-table-margin"
       style={{ aspectRatio: projection.width / projection.height }}
     >
       <TableLayer projection={projection}>
@@ -46,7 +46,8 @@ export function TableDiagram({
         role="img"
         aria-label={label}
         testID={testID}
-        className="absolute"
+        // In front, so that a browser soon finds what a finger has touched.
+        className="absolute web:z-10"
         style={{ left, top, right: left, bottom: top }}
       />
       {children}

@@ -65,7 +65,7 @@ export function ZoneHandle({ zone, size, diagram, onResize }: ZoneHandleProps): 
       onResponderGrant={takeHold}
       onResponderMove={drag}
       testID={`handle-${zone}`}
-      className="absolute -ml-8 -mt-8 h-16 w-16 touch-none items-center justify-center web:cursor-grab"
+      className="absolute z-20 -ml-8 -mt-8 h-16 w-16 touch-none items-center justify-center web:cursor-grab"
       style={NET_AT_BOTTOM.place(centre)}
     >
       <View
