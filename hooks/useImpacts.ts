@@ -5,10 +5,10 @@ import type { Session } from '@/rules/session';
 
 import { useServices } from './useServices';
 
-export type LoadedImpacts = readonly Impact[] | 'loading' | 'unreadable';
+export type LoadedImpacts = readonly Impact[] | 'unreadable';
 
-/** A saved session's balls, held only while they are shown. */
-export function useImpacts(session: Session): LoadedImpacts {
+/** A saved session's balls, held only while they are shown. Nothing until they are read. */
+export function useImpacts(session: Session): LoadedImpacts | undefined {
   const { sessions } = useServices();
   const [loaded, setLoaded] = useState<{ id: string; impacts: LoadedImpacts }>();
 
@@ -23,5 +23,5 @@ export function useImpacts(session: Session): LoadedImpacts {
     };
   }, [sessions, session]);
 
-  return loaded?.id === session.id ? loaded.impacts : 'loading';
+  return loaded?.id === session.id ? loaded.impacts : undefined;
 }

@@ -19,6 +19,8 @@ const IN_PLAY: Record<ZoneAspect, (config: ZoneConfig) => unknown> = {
 };
 
 export function zoneDifferences(a: ZoneConfig, b: ZoneConfig): ZoneAspect[] {
+  // Most sessions of a lesson share one record.
+  if (a === b) return [];
   return ZONE_ASPECTS.filter((aspect) => IN_PLAY[aspect](a) !== IN_PLAY[aspect](b));
 }
 

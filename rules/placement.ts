@@ -31,18 +31,15 @@ function missDirection({ y }: Point): MissDirection {
 }
 
 export function placementOf(balls: readonly Partial<Point>[]): Placement {
-  const places = balls
-    .filter(hasPosition)
-    .map((point) =>
-      isOnTable(point) ? third(point.y) * 3 + third(point.x) : missDirection(point),
-    );
-  const count = (wanted: number | MissDirection): number =>
-    places.filter((place) => place === wanted).length;
-  return {
-    cells: CELLS.map(({ index }) => count(index)),
-    misses: { net: count('net'), long: count('long'), wide: count('wide') },
-    unplaced: balls.length - places.length,
-  };
+  const cells = CELLS.map(() => 0);
+  const misses = { net: 0, long: 0, wide: 0 };
+  const points = balls.filter(hasPosition);
+  for (const point of points) {
+    const cell = third(point.y) * 3 + third(point.x);
+    if (isOnTable(point)) cells[cell] = (cells[cell] ?? 0) + 1;
+    else misses[missDirection(point)] += 1;
+  }
+  return { cells, misses, unplaced: balls.length - points.length };
 }
 
 /** A whole percentage of the balls on the table; none when there are none. */

@@ -1,3 +1,4 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 
 import type { StackScreen } from '@/app/routes';
@@ -6,6 +7,14 @@ import type { ScorerType } from '@/rules/scorers';
 
 import { Live } from './live';
 import { UnsavedResults } from './results';
+
+// Naming the tab draws both navigators twice more, so it is left out when Home lies just below.
+function goHome(navigation: StackScreen<'OpenSession'>['navigation']): void {
+  const [tabs] = navigation.getState().routes;
+  const tab = (tabs && getFocusedRouteNameFromRoute(tabs)) ?? 'Home';
+  if (tab === 'Home') navigation.popToTop();
+  else navigation.popTo('Tabs', { screen: 'Home' });
+}
 
 /** One route follows the open session's state, so no way back leads to a stale Live or Results. */
 export function OpenSessionScreen({ navigation }: StackScreen<'OpenSession'>): ReactNode {
@@ -16,7 +25,7 @@ export function OpenSessionScreen({ navigation }: StackScreen<'OpenSession'>): R
   useEffect(() => {
     if (config) return;
     if (nextScorer.current) navigation.replace('Setup', { scorer: nextScorer.current });
-    else navigation.popTo('Tabs', { screen: 'Home' });
+    else goHome(navigation);
   }, [config, navigation]);
 
   if (finished)

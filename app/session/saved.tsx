@@ -4,11 +4,8 @@ import { NotFound } from '@/app/not-found';
 import type { StackScreen } from '@/app/routes';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { Corrections } from '@/components/results/Corrections';
-import { SessionReport } from '@/components/results/SessionReport';
+import { SavedReport } from '@/components/results/SavedReport';
 import { useSessionSubtitle } from '@/components/results/useSessionSubtitle';
-import { Button } from '@/components/ui/Button';
-import { useImpacts } from '@/hooks/useImpacts';
 import { useSession } from '@/hooks/useSessions';
 import { useWords } from '@/hooks/useWords';
 import type { Session } from '@/rules/session';
@@ -21,21 +18,14 @@ function SavedResults({
   navigation: StackScreen<'SavedSession'>['navigation'];
 }): ReactElement {
   const { t, say } = useWords();
-  const impacts = useImpacts(session);
   const subtitle = `${useSessionSubtitle(session)} · ${say.moment(session.startedAt)}`;
   return (
     <Screen title={t('results.title')} subtitle={subtitle} onBack={navigation.goBack}>
       <ScrollBody>
-        <SessionReport session={session} impacts={impacts}>
-          <Button
-            variant="solid"
-            icon="compare"
-            label={t('compare.open')}
-            onPress={() => navigation.navigate('Compare', { id: session.id })}
-            testID="compare"
-          />
-          <Corrections session={session} />
-        </SessionReport>
+        <SavedReport
+          session={session}
+          onCompare={() => navigation.navigate('Compare', { id: session.id })}
+        />
       </ScrollBody>
     </Screen>
   );

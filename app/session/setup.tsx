@@ -57,14 +57,16 @@ function Setup({
         chosenId={playerId}
         onChoose={setPlayerId}
       />
-      <TextField
-        autoCapitalize="words"
-        label={t('setup.opponent')}
-        value={opponent}
-        error={opponentTooLong ? t('fault.tooLong', { max: MAX_NAME_LENGTH }) : undefined}
-        onChangeText={setOpponent}
-        testID="opponent"
-      />
+      <Later>
+        <TextField
+          autoCapitalize="words"
+          label={t('setup.opponent')}
+          value={opponent}
+          error={opponentTooLong ? t('fault.tooLong', { max: MAX_NAME_LENGTH }) : undefined}
+          onChangeText={setOpponent}
+          testID="opponent"
+        />
+      </Later>
     </Section>
   );
   const how = (

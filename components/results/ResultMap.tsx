@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { Later } from '@/components/layout/Later';
 import { Choice } from '@/components/shared/Choice';
 import { dotted } from '@/components/shared/dotted';
 import { BallMap } from '@/components/table/BallMap';
@@ -51,13 +52,15 @@ export function ResultMap({
       ) : (
         <PlacementGrid placement={placementOf(shown)} />
       )}
-      <Choice
-        label={t('results.map')}
-        options={VIEWS}
-        chosen={view}
-        nameOf={(option) => t(`results.view.${option}`)}
-        onChoose={setView}
-      />
+      <Later>
+        <Choice
+          label={t('results.map')}
+          options={VIEWS}
+          chosen={view}
+          nameOf={(option) => t(`results.view.${option}`)}
+          onChoose={setView}
+        />
+      </Later>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 
 import { Columns } from '@/components/layout/Columns';
 import { Later } from '@/components/layout/Later';
@@ -21,20 +21,19 @@ interface SessionReportProps {
   children?: ReactNode;
 }
 
-export function SessionReport({
+export const SessionReport = memo(function SessionReport({
   session,
   impacts: loaded,
   children,
 }: SessionReportProps): ReactElement {
   const { t } = useWords();
   const { wide } = useScreenShape();
-  const impacts = typeof loaded === 'string' ? undefined : loaded;
-  const map =
-    loaded === 'unreadable' ? (
-      <Notice tone="error" message={t('results.ballsUnreadable')} />
-    ) : (
-      <ResultMap session={session} impacts={impacts ?? []} />
-    );
+  const impacts = loaded === 'unreadable' ? undefined : loaded;
+  const map = impacts ? (
+    <ResultMap session={session} impacts={impacts} />
+  ) : (
+    <Notice tone="error" message={t('results.ballsUnreadable')} />
+  );
 
   return (
     <Columns
@@ -53,4 +52,4 @@ export function SessionReport({
       second={wide && map}
     />
   );
-}
+});

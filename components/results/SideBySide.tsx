@@ -27,7 +27,7 @@ function Side({ letter, session }: { letter: string; session: Session }): ReactE
       {impacts === 'unreadable' ? (
         <Hint tone="error">{t('results.ballsUnreadable')}</Hint>
       ) : (
-        <BallMap config={session.configSnapshot} impacts={impacts === 'loading' ? [] : impacts} />
+        <BallMap config={session.configSnapshot} impacts={impacts ?? []} />
       )}
     </View>
   );

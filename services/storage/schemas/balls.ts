@@ -15,22 +15,17 @@ export function encodeBalls(balls: readonly Ball[]): number[][] {
   });
 }
 
-const kindSchema = v.pipe(
-  v.number(),
-  v.transform((index): unknown => IMPACT_KINDS[index]),
-  v.picklist(IMPACT_KINDS),
-);
+function decodeBall([kindIndex = -1, tSec, x, y]: readonly number[]): Ball {
+  const kind = IMPACT_KINDS[kindIndex];
+  if (!kind || tSec === undefined) throw new Error('A ball has no kind or no time');
+  return { kind, tSec, x: x && x / 1000, y: y && y / 1000 };
+}
 
-const coordinateSchema = v.optional(
-  v.pipe(
-    v.number(),
-    v.transform((value) => value / 1000),
-  ),
-);
+const isTuple = (ball: unknown): boolean =>
+  Array.isArray(ball) && (ball.length === 2 || ball.length === 4) && ball.every(Number.isFinite);
 
-export const ballsSchema: Schema<Ball[]> = v.array(
-  v.pipe(
-    v.strictTuple([kindSchema, v.number(), coordinateSchema, coordinateSchema]),
-    v.transform(([kind, tSec, x, y]) => ({ kind, tSec, x, y })),
-  ),
+// One check for the whole list: a schema for each number holds up Results.
+export const ballsSchema: Schema<Ball[]> = v.pipe(
+  v.custom<number[][]>((balls) => Array.isArray(balls) && balls.every(isTuple)),
+  v.transform((tuples) => tuples.map(decodeBall)),
 );
