@@ -4,7 +4,7 @@ import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react
 import { View } from 'react-native';
 
 import type { TabRoutes } from '@/app/routes';
-import { Later } from '@/components/layout/Later';
+import { Scene } from '@/components/layout/Scene';
 import { TAB_NAMES, TabButton } from '@/components/layout/TabButton';
 import { WithSessions } from '@/components/shared/WithSessions';
 import { TextScale } from '@/components/ui/TextScale';
@@ -51,21 +51,12 @@ interface TabSceneProps {
   children: ReactNode;
 }
 
-// A browser would go on painting the other tabs behind this one, and let the keyboard into them.
-const OUT_OF_VIEW = 'web:invisible web:[content-visibility:hidden]';
-
 function TabScene({ name, children }: TabSceneProps): ReactElement {
   const inView = useNavigationState(({ routes, index }) => routes[index]?.name === name);
   return (
-    <View className={`flex-1 ${inView ? '' : OUT_OF_VIEW}`}>
-      {name === 'Home' ? (
-        children
-      ) : (
-        <Later unless={inView}>
-          <WithSessions>{children}</WithSessions>
-        </Later>
-      )}
-    </View>
+    <Scene inView={inView}>
+      {name === 'Home' ? children : <WithSessions>{children}</WithSessions>}
+    </Scene>
   );
 }
 

@@ -1,58 +1,46 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import type { TabScreen } from '@/app/routes';
+import type { StackRoutes, TabScreen } from '@/app/routes';
+import { Scene } from '@/components/layout/Scene';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { Section } from '@/components/layout/Section';
 import { GuardedBody } from '@/components/pin/Guarded';
 import { ChoosePlayerButton } from '@/components/players/ChoosePlayerButton';
-import { PlayerTiles } from '@/components/players/PlayerTiles';
 import { ClassView } from '@/components/progress/ClassView';
-import { PupilSeries } from '@/components/progress/PupilSeries';
+import { PupilView } from '@/components/progress/PupilView';
+import { PROGRESS_VIEWS, type Selection } from '@/components/progress/selection';
 import { Choice } from '@/components/shared/Choice';
 import { dotted } from '@/components/shared/dotted';
 import { PlayButton } from '@/components/shared/PlayButton';
-import { ScorerChips } from '@/components/shared/ScorerChips';
 import { Signpost } from '@/components/shared/Signpost';
+import { usePinIsSet } from '@/hooks/usePin';
 import { useAllPlayers, usePlayer } from '@/hooks/usePlayers';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useSessions } from '@/hooks/useSessions';
 import { useWords } from '@/hooks/useWords';
-import { asScorer, SCORERS } from '@/rules/scorers';
-
-const VIEWS = ['pupil', 'class'] as const;
+import { asScorer } from '@/rules/scorers';
 
 export function ProgressTab({
-  navigation,
+  navigation: { navigate, setParams },
   route: { params },
 }: TabScreen<'Progress'>): ReactElement {
   const { t, say } = useWords();
   const { wide } = useScreenShape();
+  const guarded = usePinIsSet();
   const players = useAllPlayers();
   const player = usePlayer(params?.playerId);
-  const [latest] = useSessions({ playerId: player?.id });
-  const latestPlayer = usePlayer(latest?.playerId);
+  const latestPlayer = usePlayer(useSessions()[0]?.playerId);
   // Until a class is chosen, it is the one that played last.
   const [chosenClass, setChosenClass] = useState<{ className?: string }>();
-  const classChoice = {
+  const selection: Selection = {
     wantedClass: (chosenClass ?? player ?? latestPlayer)?.className,
-    onClassChange: (className?: string) => setChosenClass({ className }),
+    onClassChange: useCallback((className?: string) => setChosenClass({ className }), []),
+    wantedScorer: asScorer(params?.scorer),
+    onShow: setParams,
   };
-  const wantedScorer = asScorer(params?.scorer);
-  const scorer = wantedScorer ?? latest?.scorerType ?? SCORERS[0];
-  const view = params?.view === 'class' ? 'class' : 'pupil';
-  const showPupil = (playerId: string): void => navigation.setParams({ playerId });
-  const showScorer = (chosen: string): void => navigation.setParams({ scorer: chosen });
-
-  const viewChoice = (
-    <Choice
-      label={t('tab.Progress')}
-      options={VIEWS}
-      chosen={view}
-      nameOf={(option) => t(`progress.view.${option}`)}
-      onChoose={(chosen) => navigation.setParams({ view: chosen })}
-    />
-  );
+  const openSession = useCallback((id: string) => navigate('SavedSession', { id }), [navigate]);
+  const play = useCallback((plan: StackRoutes['Setup']) => navigate('Setup', plan), [navigate]);
 
   if (players.length === 0) {
     return (
@@ -63,66 +51,66 @@ export function ProgressTab({
             title={t('progress.empty.title')}
             message={t('progress.empty.message')}
           >
-            <PlayButton onPress={() => navigation.navigate('Home')} />
+            <PlayButton onPress={() => navigate('Home')} />
           </Signpost>
         </ScrollBody>
       </Screen>
     );
   }
 
-  if (view === 'class') {
-    return (
-      <Screen title={t('tab.Progress')} subtitle={t('classView.subtitle')}>
-        <GuardedBody top={viewChoice}>
-          <ClassView
-            top={viewChoice}
-            {...classChoice}
-            wantedScorer={wantedScorer}
-            onScorerChange={showScorer}
-            onOpenPupil={(playerId, shown) =>
-              navigation.setParams({ view: 'pupil', playerId, scorer: shown })
-            }
-          />
-        </GuardedBody>
-      </Screen>
-    );
-  }
+  const ofClass = params?.view === 'class';
+  const pupil = ofClass ? undefined : player;
+  const subject = t(ofClass ? 'classView.subtitle' : 'progress.subtitle');
+  const viewChoice = (
+    <View className={wide ? 'w-72' : 'bg-background-0 px-4 pb-2'}>
+      <Choice
+        label={t('tab.Progress')}
+        options={PROGRESS_VIEWS}
+        chosen={ofClass ? 'class' : 'pupil'}
+        nameOf={(view) => t(`progress.view.${view}`)}
+        onChoose={(view) => setParams({ view })}
+      />
+    </View>
+  );
 
   return (
     <Screen
       title={t('tab.Progress')}
-      subtitle={player ? dotted(say.player(player), player.className) : t('progress.subtitle')}
+      subtitle={pupil ? dotted(say.player(pupil), pupil.className) : subject}
       action={
-        player && (
-          <ChoosePlayerButton
-            iconOnly={!wide}
-            label={t('players.change')}
-            players={players}
-            current={player}
-            onChoose={showPupil}
-          />
-        )
+        <>
+          {pupil && (
+            <ChoosePlayerButton
+              iconOnly
+              label={t('players.change')}
+              players={players}
+              current={pupil}
+              onChoose={(playerId) => setParams({ playerId })}
+            />
+          )}
+          {wide && viewChoice}
+        </>
       }
     >
-      <ScrollBody reading={!player}>
-        {viewChoice}
-        {player ? (
-          <>
-            <ScorerChips options={SCORERS} chosen={scorer} onChoose={showScorer} />
-            <PupilSeries
-              key={player.id + scorer}
-              playerId={player.id}
-              scorer={scorer}
-              onOpenSession={(id) => navigation.navigate('SavedSession', { id })}
-              onPlay={() => navigation.navigate('Setup', { scorer, playerId: player.id })}
-            />
-          </>
-        ) : (
-          <Section title={t('players.choose')}>
-            <PlayerTiles players={players} {...classChoice} onChoose={showPupil} />
-          </Section>
+      {!wide && viewChoice}
+      <View className="flex-1">
+        <Scene inView={!ofClass}>
+          <PupilView
+            {...selection}
+            playerId={player?.id}
+            onOpenSession={openSession}
+            onPlay={play}
+          />
+        </Scene>
+        {/* Behind a PIN, the class view must go away to lock again. */}
+        {(ofClass || !guarded) && (
+          <Scene inView={ofClass}>
+            <GuardedBody>
+              <ClassView {...selection} />
+            </GuardedBody>
+          </Scene>
         )}
-      </ScrollBody>
+      </View>
     </Screen>
   );
 }

@@ -13,11 +13,10 @@ import { PinChallenge } from './PinChallenge';
 
 // The guard stands in what is drawn rather than on the way there, so no route gets round it.
 
-function LockedBody({ top }: { top?: ReactNode }): ReactElement {
+function LockedBody(): ReactElement {
   const { t } = useWords();
   return (
     <ScrollBody reading>
-      {top}
       <Card className="w-full max-w-dialog gap-1 self-center">
         <Text role="heading" aria-level={2} variant="heading" className="text-center">
           {t('pin.title')}
@@ -29,8 +28,8 @@ function LockedBody({ top }: { top?: ReactNode }): ReactElement {
 }
 
 /** `top` stays in view above the keypad. */
-export function GuardedBody({ top, children }: { top: ReactNode; children: ReactNode }): ReactNode {
-  return useLocked() ? <LockedBody top={top} /> : children;
+export function GuardedBody({ children }: { children: ReactNode }): ReactNode {
+  return useLocked() ? <LockedBody /> : children;
 }
 
 export function GuardedScreen(screen: ScreenProps): ReactElement {

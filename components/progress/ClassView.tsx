@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Later } from '@/components/layout/Later';
@@ -18,32 +18,20 @@ import { useWords } from '@/hooks/useWords';
 import { classOverview, SORT_ORDERS, type SortOrder } from '@/rules/class-overview';
 import { metricOf } from '@/rules/comparison';
 import { groupsOf } from '@/rules/progress';
-import { SCORERS, type ScorerType } from '@/rules/scorers';
+import { SCORERS } from '@/rules/scorers';
 
 import { GroupChips } from './GroupChips';
 import { PupilSummary } from './PupilSummary';
+import type { Selection } from './selection';
 import { ThresholdsForm } from './ThresholdsForm';
 import { UnitPlacement } from './UnitPlacement';
 
-interface ClassViewProps {
-  /** Scrolls away with the list. */
-  top: ReactNode;
-  wantedClass: string | undefined;
-  onClassChange: (className: string | undefined) => void;
-  /** By default, the scorer that the class played last. */
-  wantedScorer?: ScorerType;
-  onScorerChange: (scorer: ScorerType) => void;
-  onOpenPupil: (playerId: string, scorer: ScorerType) => void;
-}
-
-export function ClassView({
-  top,
+export const ClassView = memo(function ClassView({
   wantedClass,
   onClassChange,
   wantedScorer,
-  onScorerChange,
-  onOpenPupil,
-}: ClassViewProps): ReactElement {
+  onShow,
+}: Selection): ReactElement {
   const { t, say } = useWords();
   const { wide } = useScreenShape();
   const { classes, hasClassless, className, pupils, sessions } = useClassSessions(wantedClass);
@@ -67,14 +55,17 @@ export function ClassView({
 
   const header = (
     <View className="gap-2 pb-2">
-      {top}
       <ClassChips
         classes={classes}
         chosen={className}
         onChoose={onClassChange}
         otherwise={hasClassless ? t('players.noClass') : undefined}
       />
-      <ScorerChips options={SCORERS} chosen={scorer} onChoose={onScorerChange} />
+      <ScorerChips
+        options={SCORERS}
+        chosen={scorer}
+        onChoose={(chosen) => onShow({ scorer: chosen })}
+      />
       <Card className="gap-1" testID="class-summary">
         <View className="flex-row flex-wrap items-center justify-end gap-2">
           <TextRoom atLeast={144}>
@@ -116,7 +107,7 @@ export function ClassView({
               scorer={scorer}
               metric={group ? metricOf(group) : 'score'}
               thresholds={thresholds[scorer]}
-              onOpen={onOpenPupil}
+              onShow={onShow}
             />
           )}
         />
@@ -129,4 +120,4 @@ export function ClassView({
       {editingLevels && <ThresholdsForm scorer={scorer} onClose={() => setEditingLevels(false)} />}
     </View>
   );
-}
+});

@@ -19,6 +19,7 @@ import {
 import { TREND_FIGURES } from '@/rules/progress';
 import type { ScorerType } from '@/rules/scorers';
 
+import type { Selection } from './selection';
 import { Sparkline } from './Sparkline';
 
 const LEVEL_TONES: Record<Level, PillTone> = {
@@ -54,7 +55,7 @@ interface PupilSummaryProps {
   scorer: ScorerType;
   metric: Metric;
   thresholds?: Thresholds;
-  onOpen: (playerId: string, scorer: ScorerType) => void;
+  onShow: Selection['onShow'];
 }
 
 export const PupilSummary = memo(function PupilSummary({
@@ -62,7 +63,7 @@ export const PupilSummary = memo(function PupilSummary({
   scorer,
   metric,
   thresholds,
-  onOpen,
+  onShow,
 }: PupilSummaryProps): ReactElement {
   const { t, say } = useWords();
   const { player, sessions, trend, otherSettings } = overview;
@@ -72,7 +73,7 @@ export const PupilSummary = memo(function PupilSummary({
   return (
     <Pressable
       role="button"
-      onPress={() => onOpen(player.id, scorer)}
+      onPress={() => onShow({ view: 'pupil', playerId: player.id, scorer })}
       testID="class-row"
       className={`${CARD} mb-2 min-h-12 justify-center gap-1 px-4 py-2.5 active:bg-background-100`}
     >
