@@ -1,4 +1,4 @@
-import { isBlank, lengthOf, tidy } from './text';
+import { isBlank, lengthOf, plain, tidy } from './text';
 
 export const MAX_NAME_LENGTH = 40;
 export const MAX_CLASS_LENGTH = 20;
@@ -60,6 +60,19 @@ export function hasNamesake(draft: PlayerDraft, players: readonly Player[]): boo
     (player) =>
       !player.deleted && player.className === className && identityOf(player) === identity,
   );
+}
+
+const wordsOf = (name: string): string[] => plain(name).match(/[^-\s.,'’]+/g) ?? [name];
+
+/** Tells whether free text could stand for one of the players, as "zoe m." does for "MARTIN Zoé". */
+export function recogniser(players: readonly PlayerDraft[]): (label: string) => boolean {
+  const names = players.map(({ name }) => wordsOf(name));
+  return (label) => {
+    const typed = wordsOf(label);
+    return names.some((words) =>
+      typed.every((part) => words.some((word) => part === word || part === word[0])),
+    );
+  };
 }
 
 export function sortedByName(players: readonly Player[]): Player[] {

@@ -11,10 +11,12 @@ export interface Conditions extends Setup {
   configSnapshot: ZoneConfig;
 }
 
-export interface SessionPlan extends Conditions {
+export interface Sides {
   playerId: string;
   opponentLabel?: string;
 }
+
+export interface SessionPlan extends Conditions, Sides {}
 
 interface StartedSession extends SessionPlan {
   id: string;

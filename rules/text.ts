@@ -8,6 +8,13 @@ export function tidy(text: string): string {
   return text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
+/** In lower case and without accents, for matching. */
+export const plain = (text: string): string =>
+  text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '');
+
 /** Nothing would show: joiners and variation selectors only shape the letters around them. */
 export const isBlank = (text: string): boolean =>
   !/[^ \u200c-\u200d\ufe00-\ufe0f]/.test(tidy(text));

@@ -37,6 +37,7 @@ export interface LiveService {
   resume(): void;
   end(): void;
   reassign(playerId: string): void;
+  forgetOpponent(): void;
   /** The session stays open until it is wholly stored. */
   save(): Promise<boolean>;
   discard(): void;
@@ -146,6 +147,7 @@ export async function openLive(
     resume: () => play(resume),
     end: () => play(end),
     reassign: (playerId) => play((session) => ({ ...session, playerId })),
+    forgetOpponent: () => play((session) => ({ ...session, opponentLabel: undefined })),
     async save() {
       const session = state.getState();
       if (session?.state !== 'finished') return false;

@@ -1,4 +1,5 @@
-import { classNames } from '@/rules/players';
+import { classNames, recogniser } from '@/rules/players';
+import type { OpenSession, Session, Sides } from '@/rules/session';
 
 import type { LiveService } from './live';
 import type { PlayerService } from './players';
@@ -31,10 +32,13 @@ export function createSchoolYear(
   storage: Storage,
   { players, sessions, live, setups }: Entities,
 ): SchoolYearService {
-  function sessionOwners(): string[] {
+  function allSessions(): (Session | OpenSession)[] {
     const open = live.state.getState();
-    return [...sessions.state.getState(), ...(open ? [open] : [])].map(({ playerId }) => playerId);
+    return [...sessions.state.getState(), ...(open ? [open] : [])];
   }
+
+  const sessionsOf = (ids: ReadonlySet<string>): (Session | OpenSession)[] =>
+    allSessions().filter(({ playerId }) => ids.has(playerId));
 
   function playerIdsOf(erasure: Erasure): Set<string> {
     const all = players.state.getState();
@@ -47,15 +51,31 @@ export function createSchoolYear(
         );
       case 'everything':
         // A session may outlive a list of players that cannot be read.
-        return new Set([...all.map(({ id }) => id), ...sessionOwners()]);
+        return new Set([
+          ...all.map(({ id }) => id),
+          ...allSessions().map(({ playerId }) => playerId),
+        ]);
     }
+  }
+
+  async function writeWithoutOpponents(ids: ReadonlySet<string>): Promise<void> {
+    const all = players.state.getState();
+    const isErased = recogniser(all.filter(({ id }) => ids.has(id)));
+    const isKept = recogniser(all.filter(({ id }) => !ids.has(id)));
+    const namesThem = ({ opponentLabel }: Sides): boolean =>
+      !!opponentLabel && isErased(opponentLabel) && !isKept(opponentLabel);
+
+    await sessions.writeChanged(namesThem, { opponentLabel: undefined });
+    const open = live.state.getState();
+    if (open && namesThem(open)) live.forgetOpponent();
   }
 
   // Players go after their sessions, so that an erasure cut short can be asked for again.
   async function writeWithout(ids: ReadonlySet<string>): Promise<void> {
-    const isTheirs = ({ playerId }: { playerId: string }): boolean => ids.has(playerId);
+    const isTheirs = ({ playerId }: Sides): boolean => ids.has(playerId);
     await sessions.writeWithout(isTheirs);
     await live.writeWithout(isTheirs);
+    await writeWithoutOpponents(ids);
 
     players.forget(ids);
     await players.flush();
@@ -84,13 +104,17 @@ export function createSchoolYear(
       const ids = playerIdsOf(erasure);
       return {
         players: players.state.getState().filter(({ id }) => ids.has(id)).length,
-        sessions: sessionOwners().filter((id) => ids.has(id)).length,
+        sessions: sessionsOf(ids).length,
       };
     },
     async erase(erasure) {
       await sessions.load();
       const ids = playerIdsOf(erasure);
+      const confirmed = new Set(sessionsOf(ids).map(({ id }) => id));
       const erased = await storage.queue.run(`erase ${JSON.stringify(erasure)}`, async () => {
+        // A retry can come much later. Whoever has played since is spared.
+        for (const { id, playerId } of sessionsOf(ids))
+          if (!confirmed.has(id)) ids.delete(playerId);
         // Unreadable data goes first: it may be what fills the store.
         if (erasure.of === 'everything') await removeUnreadable();
         await writeWithout(ids);

@@ -1,7 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { scoreBall, type Impact } from '@/rules/impacts';
-import { inDateOrder, summarise, type OpenSession, type Session } from '@/rules/session';
+import {
+  inDateOrder,
+  summarise,
+  type OpenSession,
+  type Session,
+  type Sides,
+} from '@/rules/session';
 import { ballCount } from '@/rules/tally';
 
 import { uniqueById } from './ids';
@@ -28,6 +34,8 @@ export interface SessionService {
   writeNew(finished: OpenSession): Promise<void>;
   /** For a task of the write queue. */
   writeWithout(unwanted: (session: Session) => boolean): Promise<void>;
+  /** For a task of the write queue. */
+  writeChanged(applies: (session: Session) => boolean, changes: Partial<Sides>): Promise<void>;
   /** For a task of the write queue: removes what a failed write or a kill left behind. */
   sweep(): Promise<void>;
 }
@@ -130,17 +138,24 @@ export function createSavedSessions(storage: Storage, players: PlayerService): S
     await sweep();
   }
 
+  async function writeChanged(
+    applies: (session: Session) => boolean,
+    changes: Partial<Sides>,
+  ): Promise<void> {
+    const changed = (sessions: readonly Session[]): Session[] =>
+      sessions.map((session) => (applies(session) ? { ...session, ...changes } : session));
+    await load();
+    for (const [part, sessions] of pages) {
+      if (sessions.some(applies)) await writePage(part, changed(sessions));
+    }
+    state.setState(changed, true);
+  }
+
   async function writeMoved(id: string, playerId: string): Promise<void> {
     // A move that failed may be retried after its player was erased.
     if (!players.state.getState().some((player) => player.id === playerId)) return;
-    const moved = (sessions: readonly Session[]): Session[] =>
-      sessions.map((session) => (session.id === id ? { ...session, playerId } : session));
-    await load();
     await players.flush();
-    for (const [part, sessions] of pages) {
-      if (sessions.some((session) => session.id === id)) await writePage(part, moved(sessions));
-    }
-    state.setState(moved, true);
+    await writeChanged((session) => session.id === id, { playerId });
   }
 
   async function loadImpacts(session: Session): Promise<Impact[]> {
@@ -157,6 +172,7 @@ export function createSavedSessions(storage: Storage, players: PlayerService): S
     loadImpacts,
     writeNew,
     writeWithout,
+    writeChanged,
     sweep,
     move: (id, playerId) => storage.queue.run(`correct ${id}`, () => writeMoved(id, playerId)),
     remove: (id) =>

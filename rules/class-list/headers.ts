@@ -1,3 +1,5 @@
+import { plain } from '@/rules/text';
+
 import { type Columns, hasOneCell, type Row } from './rows';
 
 interface Candidate extends Row {
@@ -14,7 +16,6 @@ const LABELS = {
   class: ['classe', 'class', 'division', 'div', 'form', 'tutorgroup', 'classerattachement'],
 };
 const FILLERS = ['de', 'd', 'du', 'l', 'et', 'legal', ...LABELS.person];
-const ACCENTS = /[\u0300-\u036f]/g;
 const PLURALS_AND_POSSESSIVES = /([a-rt-z])s\b|[('’]s\b/g;
 const TOP_ROWS = 6;
 
@@ -57,10 +58,7 @@ function labelledColumns(cells: readonly string[]): Columns {
 
 /** "Prénom(s) de l'élève" gives "prenom". */
 function labelOf(cell: string): string {
-  const words = cell
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(ACCENTS, '')
+  const words = plain(cell)
     .replace(PLURALS_AND_POSSESSIVES, '$1')
     .split(/[-\s_.,:'’()/&*]+/)
     .filter(Boolean);

@@ -11,10 +11,12 @@ import {
   relaunch,
   relaunchJammed,
   savedIds,
+  savedOf,
   storedText,
   workIn,
   type App,
 } from '@/test/unit/support/app';
+import { planOf } from '@/test/unit/support/play';
 
 const CLASS_3A = { of: 'class', className: '3A' } as const;
 const EVERYTHING = { of: 'everything' } as const;
@@ -89,6 +91,40 @@ describe('erasing a class', () => {
       expect(savedIds(app)).toEqual([zoesSession]);
     },
   );
+
+  it('spares, on Retry, a pupil who has played since', async () => {
+    failWrites(app, /sessions/);
+    await app.schoolYear.erase(CLASS_3A);
+    mendWrites(app);
+    const later = await playAndSave(app, hugo);
+    await app.storage.queue.retry();
+    expect(namesOf(app)).toEqual(['Zoé', 'Hugo']);
+    expect(savedIds(app)).toContain(later);
+  });
+
+  it.each([
+    ['LEFÈVRE Inès', undefined],
+    ['ines lefevre', undefined],
+    ['Inès L.', undefined],
+    ['Hugo', undefined],
+    ['Zoé', 'Zoé'],
+    ['The robot', 'The robot'],
+  ])('leaves the opponent %p of another class’s sessions as %p', async (opponentLabel, left) => {
+    addPupil(app, 'LEFÈVRE Inès', '3A');
+    addPupil(app, 'ROY Zoé', '3A');
+    const plan = planOf('rear', { playerId: zoe, opponentLabel });
+    app.live.start(plan);
+    app.live.end();
+    const { id } = openOf(app)!;
+    await app.live.save();
+    app.live.start(plan);
+    app.live.pause();
+
+    await app.schoolYear.erase(CLASS_3A);
+    const next = await relaunch(app);
+    expect(savedOf(next).find((session) => session.id === id)!.opponentLabel).toBe(left);
+    expect(openOf(next)!.opponentLabel).toBe(left);
+  });
 
   it('drops a failed move to one of its pupils', async () => {
     failWrites(app, /sessions/);
