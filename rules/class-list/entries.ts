@@ -3,11 +3,13 @@ import { guessColumns } from './guess-columns';
 import { findHeaders } from './headers';
 import { MASK } from './private-data';
 import type { Columns, Row } from './rows';
-import { readsAsTitle, standsAsTitle } from './titles';
+import { classInTitle, readsAsTitle, standsAsTitle } from './titles';
 
 interface Entry extends Row {
   /** Absent from a title or a header. Either part may be empty. */
   pupil?: { name: string; className: string };
+  /** The class that the latest title above names. */
+  titleClass?: string;
 }
 
 /** Reads each row by the latest header above it, so that several lists can be pasted at once. */
@@ -17,11 +19,15 @@ export function readEntries(rows: readonly Row[]): Entry[] {
   const titleCount = firstHeader >= 0 ? firstHeader : Number(standsAsTitle(rows));
   const guesses = headers.some((header) => header?.name.length) ? [] : guessColumns(rows);
   let named: Columns = { name: [] };
+  let titleClass: string | undefined;
   return rows.map((row, index) => {
     const header = headers[index];
     if (header?.name.length) named = header;
-    if (index < titleCount || header || readsAsTitle(row)) return row;
-    return { ...row, pupil: pupilIn(row.cells, guesses[index] ?? named) };
+    if (index < titleCount || header || readsAsTitle(row)) {
+      titleClass = classInTitle(row) ?? titleClass;
+      return row;
+    }
+    return { ...row, titleClass, pupil: pupilIn(row.cells, guesses[index] ?? named) };
   });
 }
 

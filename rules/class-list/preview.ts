@@ -30,7 +30,7 @@ export interface ListLine {
 
 type ClassListPreview = { refused: 'tooLong' } | { refused?: undefined; lines: ListLine[] };
 
-/** What adding a pasted list would do, row by row. A class in the list wins over `typedClass`. */
+/** What adding a pasted list would do, row by row. The class is the row's, the typed one or the title's. */
 export function previewClassList(
   text: string,
   typedClass: string,
@@ -55,10 +55,10 @@ export function previewClassList(
   };
 
   const entries = readEntries(readRows(pasted.map(maskPrivateData)));
-  const lines = entries.map(({ line, cells, pupil }): ListLine => {
+  const lines = entries.map(({ line, cells, pupil, titleClass }): ListLine => {
     const name = excerpt(pupil?.name || cells.filter(Boolean).join(' · '));
     if (!pupil) return { line, name, status: 'heading' };
-    const className = classOf(pupil.className || typedClass);
+    const className = classOf(pupil.className || typedClass) ?? classOf(titleClass ?? '');
     return { line, name, className, status: statusOf({ name: pupil.name, className }) };
   });
   return { lines };

@@ -7,12 +7,13 @@ const TITLE_SIGNS = [
   /20\d\d ?[-–/] ?\d\d/, // a school year
   /^[#`]|[:=]/, // export details, "sep=;", a code fence
 ];
+const CLASS_IN_TITLE = /\bclasse?(?: de)?[ :]+(\d\d?[a-zèéᵉ°]*\d?(?:[- ][a-z\d])?)(?![^ ,)])/i;
 
 /** A row with no second name cell, worded as no name is. */
 export function readsAsTitle(row: Row): boolean {
   const [text, other] = row.cells.filter(looksLikeName).map(nameIn);
   if (text === undefined) return hasOneCell(row) && looksLikeClass(row.cells[0] ?? '');
-  return other === undefined && TITLE_SIGNS.some((sign) => sign.test(text));
+  return other === undefined && isWordedAsTitle(text);
 }
 
 /** A lone first cell above a table or a numbered list, or set apart from a list of full names. */
@@ -23,6 +24,17 @@ export function standsAsTitle([top, ...below]: readonly Row[]): boolean {
   const isSetApart = first.line - top.line > second.line - first.line;
   const isAboveTable = !below.some(hasOneCell);
   return isAboveTable || below.every(isNumbered) || (isSetApart && below.every(hasFullName));
+}
+
+/** "4B" from "Classe de 4B – EPS", or from "4B" alone. */
+export function classInTitle({ cells }: Row): string | undefined {
+  const text = cells.join(' ').trim();
+  const named = isWordedAsTitle(text) ? CLASS_IN_TITLE.exec(text)?.[1] : text;
+  return named && looksLikeClass(named) ? named : undefined;
+}
+
+function isWordedAsTitle(text: string): boolean {
+  return TITLE_SIGNS.some((sign) => sign.test(text));
 }
 
 function hasFullName({ cells }: Row): boolean {

@@ -76,3 +76,30 @@ describe('limits', () => {
     expect(previewClassList('a'.repeat(1_000_001), '', [])).toEqual({ refused: 'tooLong' });
   });
 });
+
+describe('a title', () => {
+  const classesUnder = (title: string, typed?: string) =>
+    newPupils(`${title}\nROY Iris\nMARTIN Zoé`, typed).map(({ className }) => className);
+
+  it.each([
+    ['Classe 4B', '4B'],
+    ['Liste des élèves de la classe de 6ème 2 (EPS)', '6ème 2'],
+    ['CLASSE : 3°4', '3°4'],
+    ['Class 7-A register', '7-A'],
+    ['Classe 4B 2026-2027', '4B'],
+    ['4 B', '4 B'],
+    ['Liste de classe 2026-2027', undefined],
+    ['Liste de la classe : 28 élèves', undefined],
+    ['Classe 4B 28 élèves', '4B'],
+  ])('%p gives the class %p', (title, className) => {
+    expect(classesUnder(title)).toEqual([className, className]);
+  });
+
+  it('gives way to the typed class', () => {
+    expect(classesUnder('Classe 4B', '3A')).toEqual(['3A', '3A']);
+  });
+
+  it('holds until the next one', () => {
+    expect(classesUnder('Classe 3A\nBLANC Hugo\n\nClasse 4B')).toEqual(['3A', '4B', '4B']);
+  });
+});
