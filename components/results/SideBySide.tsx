@@ -14,16 +14,28 @@ import type { Session } from '@/rules/session';
 
 import { Comparability } from './Comparability';
 
-function Side({ letter, session }: { letter: string; session: Session }): ReactElement {
-  const { t, say } = useWords();
+interface SideProps {
+  letter: string;
+  session: Session;
+}
+
+function SideName({ letter, session }: SideProps): ReactElement {
+  const { say } = useWords();
   const player = usePlayer(session.playerId);
+  return (
+    <View className="flex-1">
+      <Text variant="strong">{`${letter} · ${say.player(player)}`}</Text>
+      <Hint>{say.moment(session.startedAt)}</Hint>
+    </View>
+  );
+}
+
+function SideMap({ letter, session }: SideProps): ReactElement {
+  const { t } = useWords();
   const impacts = useImpacts(session);
   return (
-    <View className="flex-1 justify-between gap-1">
-      <View>
-        <Text variant="strong">{`${letter} · ${say.player(player)}`}</Text>
-        <Hint>{say.moment(session.startedAt)}</Hint>
-      </View>
+    <View className="flex-1 gap-1">
+      <Text variant="strong">{letter}</Text>
       {impacts === 'unreadable' ? (
         <Hint tone="error">{t('results.ballsUnreadable')}</Hint>
       ) : (
@@ -63,8 +75,8 @@ export function SideBySide({ earlier, later }: { earlier: Session; later: Sessio
   return (
     <>
       <View className="flex-row gap-2">
-        <Side letter="A" session={earlier} />
-        <Side letter="B" session={later} />
+        <SideName letter="A" session={earlier} />
+        <SideName letter="B" session={later} />
       </View>
       <Card className="gap-2">
         <Line label="" cells={['A', 'B', 'B − A']} />
@@ -85,6 +97,10 @@ export function SideBySide({ earlier, later }: { earlier: Session; later: Sessio
         })}
       </Card>
       <Comparability earlier={earlier} later={later} />
+      <View className="flex-row gap-2">
+        <SideMap letter="A" session={earlier} />
+        <SideMap letter="B" session={later} />
+      </View>
     </>
   );
 }
