@@ -43,6 +43,10 @@ test('the class is compared in one group, and sorted by name, result or progress
 
   await find(page, 'class-row').filter({ hasText: 'Zoé' }).tap();
   await expect(find(page, 'chart-point')).toHaveText(['12', '21']);
+  await expect(find(page, 'class-row')).toHaveCount(0);
+  await option(page, 'Class').press('Space');
+  await expect(text(page, '1 of 3 pupils scored')).toBeVisible();
+  await expect(option(page, 'Class')).toBeFocused();
 });
 
 test('levels show once three rising thresholds are set, and need 20 balls', async ({ page }) => {

@@ -23,7 +23,10 @@ for (const display of DISPLAYS) {
     test(`${name} fits ${display.width}x${display.height} in ${display.language} with text at ${display.textScale * 100} %`, async ({
       page,
     }) => {
-      await tour(await inspect(page, display));
+      // The quick tests run axe on the narrow layout.
+      const withAxe =
+        display.width === 1024 && display.language === 'en' && display.textScale === 1;
+      await tour(await inspect(page, { ...display, withAxe }));
     });
   }
 }

@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import type { Page, ViewportSize } from '@playwright/test';
 
 import { createTranslator } from '@/i18n/translator';
@@ -8,15 +9,26 @@ import { expect } from '@/test/browser/support/fixtures';
 import { brokenWords, layoutFaults } from './layout';
 import type { Visit } from './tours';
 
+const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
 interface Display extends ViewportSize {
   language: Language;
   textScale?: number;
+  withAxe?: boolean;
+}
+
+async function axeViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(WCAG_22_AA)
+    .analyze();
+  return violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
 }
 
 /** A visit that checks the layout at each stop. With SCREENSHOTS set, it leaves pictures there. */
 export async function inspect(
   page: Page,
-  { width, height, language, textScale = 1 }: Display,
+  { width, height, language, textScale = 1, withAxe }: Display,
 ): Promise<Visit> {
   await page.setViewportSize({ width, height });
   await page.addInitScript(
@@ -32,6 +44,7 @@ export async function inspect(
       () => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn, 30))),
     );
     expect.soft([...(await layoutFaults(page)), ...(await brokenWords(page))], name).toEqual([]);
+    if (withAxe) expect.soft(await axeViolations(page), name).toEqual([]);
     if (process.env.SCREENSHOTS)
       await page.screenshot({
         path: `${process.env.SCREENSHOTS}/${width}x${height}-${language}-${textScale}/${name}.png`,

@@ -2,9 +2,13 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { fillWithDemo, TEST_PIN } from '@/dev/sample/demo';
-import { find, press, tapBalls, typePin } from '@/test/browser/support/actions';
+import { seededRandom } from '@/dev/sample/random';
+import type { Device } from '@/services/ports';
+import { openServices } from '@/services/services';
+import { find, press, pressEach, tapBalls, typePin } from '@/test/browser/support/actions';
 import { FEEDBACK_URL } from '@/test/browser/support/fixtures';
 import { seed } from '@/test/browser/support/seed';
+import { planOf } from '@/test/unit/support/play';
 
 export interface Visit {
   page: Page;
@@ -148,6 +152,14 @@ async function management({ page, language, t, stop }: Visit) {
   await stop('paste preview');
   await press(page, 'paste-add');
   await stop('players');
+  await page
+    .getByRole('button', { name: t('players.deleteNamed', { name: '' }) })
+    .first()
+    .tap();
+  await typePin(page, TEST_PIN);
+  await find(page, 'confirm').waitFor();
+  await stop('delete player');
+  await press(page, 'cancel');
 
   await press(page, 'tab-settings');
   await typePin(page, TEST_PIN);
@@ -163,15 +175,48 @@ async function management({ page, language, t, stop }: Visit) {
   await press(page, 'cancel');
   await button(page, t('erase.named', { name: '3A' }));
   await stop('erase class');
+}
+
+async function fillSession(device: Device) {
+  const { players, live } = await openServices(device);
+  const [player] = players.add([{ name: 'ROY Iris' }, { name: 'BLANC Hugo' }]);
+  live.start(planOf('rear', { playerId: player.id }));
+  const random = seededRandom(1);
+  for (let ball = 0; ball < 500; ball++) live.tap({ x: random(), y: random() });
+  live.pause();
+}
+
+async function mishaps({ page, language, t, stop }: Visit) {
+  async function reloadInto(cause: 'crash' | 'newerData' | 'noStorage' | 'otherTab') {
+    await page.reload();
+    await page.getByText(t(`trouble.${cause}.title`)).waitFor();
+    await stop(cause);
+  }
+
+  await seed(page, fillSession, language);
+  await page.goto('/');
+  await page.getByText(t('live.full.title')).waitFor();
+  await stop('full session');
+  await pressEach(page, 'end', 'save', 'tab-players');
 
   await page.evaluate(() => localStorage.setItem('rebond:zones:0', '{'));
-  await page.goto('/');
+  await page.reload();
   await page.getByRole('alert').waitFor();
   await stop('damaged data');
+  await page.addInitScript(() => {
+    // Players cannot be sorted, and React's report of it is expected.
+    Reflect.deleteProperty(Intl, 'Collator');
+    console.error = () => undefined;
+  });
+  await reloadInto('crash');
   await page.evaluate(() => localStorage.setItem('rebond:format', '{"version":99}'));
-  await page.reload();
-  await page.getByText(t('trouble.newerData.title')).waitFor();
-  await stop('newer data');
+  await reloadInto('newerData');
+  await page.addInitScript(() => Reflect.deleteProperty(Storage.prototype, 'key'));
+  await reloadInto('noStorage');
+  await page.addInitScript(
+    () => void navigator.locks.request('rebond', () => new Promise(() => {})),
+  );
+  await reloadInto('otherTab');
 }
 
 /** Between them, these walks pass through every screen. */
@@ -180,4 +225,5 @@ export const TOURS = {
   'a session': session,
   'a review': review,
   'managing classes': management,
+  'things going wrong': mishaps,
 };
