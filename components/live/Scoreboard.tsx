@@ -33,7 +33,8 @@ export function Scoreboard({ scorer }: { scorer: ScorerType }): ReactElement {
 
   function counts(tally: Tally): string {
     const fraction = ratioCounts(tally);
-    return short ? t('figure.outOf', { ...fraction }) : say.counts(scorer, fraction);
+    const tight = short || (!wide && fraction.total >= 100);
+    return tight ? t('figure.outOf', { ...fraction }) : say.counts(scorer, fraction);
   }
 
   return (

@@ -18,7 +18,7 @@ export function Misses({
       <Text role="heading" aria-level={2} variant="strong">
         {t('results.misses')}
       </Text>
-      <View className="flex-row gap-2">
+      <View className="flex-row items-end gap-2">
         {MISS_DIRECTIONS.map((direction) => (
           <View key={direction} className="flex-1">
             <Figure
