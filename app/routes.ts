@@ -10,7 +10,7 @@ export type TabRoutes = {
   Home: undefined;
   Players: undefined;
   History: undefined;
-  Progress: { view?: string; playerId?: string; scorer?: string } | undefined;
+  Progress: Partial<Record<'view' | 'playerId' | 'scorer' | 'group' | 'order', string>> | undefined;
   Settings: undefined;
 };
 

@@ -26,7 +26,7 @@ function overviewOf(player: Player, group: Group | undefined): PupilOverview {
   };
 }
 
-/** One line a pupil. By result or progress the highest comes first, and those with none last. */
+/** One line a pupil. By result or progress the highest comes first, and the unscored last. */
 export function classOverview(
   pupils: readonly Player[],
   group: Group | undefined,
@@ -36,5 +36,6 @@ export function classOverview(
   if (order === 'name') return byName;
   const figure = ({ trend }: PupilOverview): number =>
     (order === 'result' ? trend?.latest : trend?.change) ?? Number.MIN_SAFE_INTEGER;
-  return byName.sort((a, b) => figure(b) - figure(a));
+  const scored = ({ sessions }: PupilOverview): number => Math.sign(sessions.length);
+  return byName.sort((a, b) => figure(b) - figure(a) || scored(b) - scored(a));
 }

@@ -37,6 +37,7 @@ export function ProgressTab({
     wantedClass: (chosenClass ?? player ?? latestPlayer)?.className,
     onClassChange: useCallback((className?: string) => setChosenClass({ className }), []),
     wantedScorer: asScorer(params?.scorer),
+    wantedGroup: params?.group,
     onShow: setParams,
   };
   const openSession = useCallback((id: string) => navigate('SavedSession', { id }), [navigate]);
@@ -106,7 +107,7 @@ export function ProgressTab({
         {(ofClass || !guarded) && (
           <Scene inView={ofClass}>
             <GuardedBody>
-              <ClassView {...selection} />
+              <ClassView {...selection} wantedOrder={params?.order} />
             </GuardedBody>
           </Scene>
         )}

@@ -15,7 +15,7 @@ import { useClassSessions } from '@/hooks/useClassSessions';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useSetting } from '@/hooks/useSetting';
 import { useWords } from '@/hooks/useWords';
-import { classOverview, SORT_ORDERS, type SortOrder } from '@/rules/class-overview';
+import { classOverview, SORT_ORDERS } from '@/rules/class-overview';
 import { metricOf } from '@/rules/comparison';
 import { groupsOf } from '@/rules/progress';
 import { SCORERS } from '@/rules/scorers';
@@ -30,23 +30,26 @@ export const ClassView = memo(function ClassView({
   wantedClass,
   onClassChange,
   wantedScorer,
+  wantedGroup,
+  wantedOrder,
   onShow,
-}: Selection): ReactElement {
+}: Selection & { wantedOrder?: string }): ReactElement {
   const { t, say } = useWords();
   const { wide } = useScreenShape();
   const { classes, hasClassless, className, pupils, sessions } = useClassSessions(wantedClass);
   const [thresholds] = useSetting('thresholds');
-  const [groupKey, setGroupKey] = useState<string>();
-  const [order, setOrder] = useState<SortOrder>('name');
   const [editingLevels, setEditingLevels] = useState(false);
 
   const scorer = wantedScorer ?? sessions.at(-1)?.scorerType ?? SCORERS[0];
   const ofScorer = sessions.filter(({ scorerType }) => scorerType === scorer);
   const groups = groupsOf(ofScorer);
-  const group = groups.find(({ key }) => key === groupKey) ?? groups[0];
+  const group = groups.find(({ key }) => key === wantedGroup) ?? groups[0];
+  const order = SORT_ORDERS.find((known) => known === wantedOrder) ?? 'name';
   const overviews = classOverview(pupils, group, order);
   const scored = overviews.filter((overview) => overview.sessions.length > 0).length;
   const leftOut = ofScorer.length - (group?.sessions.length ?? 0);
+  const openPupil = (playerId: string): void =>
+    onShow({ view: 'pupil', playerId, scorer, group: group?.key });
   const placement = group && (
     <Later>
       <UnitPlacement group={group} />
@@ -64,7 +67,7 @@ export const ClassView = memo(function ClassView({
       <ScorerChips
         options={SCORERS}
         chosen={scorer}
-        onChoose={(chosen) => onShow({ scorer: chosen })}
+        onChoose={(chosen) => onShow({ scorer: chosen, group: undefined })}
       />
       <Card className="gap-1" testID="class-summary">
         <View className="flex-row flex-wrap items-center justify-end gap-2">
@@ -79,7 +82,9 @@ export const ClassView = memo(function ClassView({
           />
         </View>
         {leftOut > 0 && <Hint>{t('classView.leftOut', { count: leftOut })}</Hint>}
-        {group && <GroupChips groups={groups} chosen={group} onChoose={setGroupKey} />}
+        {group && (
+          <GroupChips groups={groups} chosen={group} onChoose={(key) => onShow({ group: key })} />
+        )}
       </Card>
       <ChipChoice
         fill
@@ -87,7 +92,7 @@ export const ClassView = memo(function ClassView({
         options={SORT_ORDERS}
         chosen={order}
         nameOf={(option) => t(`classView.order.${option}`)}
-        onChoose={setOrder}
+        onChoose={(chosen) => onShow({ order: chosen })}
       />
     </View>
   );
@@ -107,7 +112,7 @@ export const ClassView = memo(function ClassView({
               scorer={scorer}
               metric={group ? metricOf(group) : 'score'}
               thresholds={thresholds[scorer]}
-              onShow={onShow}
+              onOpen={openPupil}
             />
           )}
         />

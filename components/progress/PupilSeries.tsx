@@ -28,6 +28,9 @@ import { UnitPlacement } from './UnitPlacement';
 interface PupilSeriesProps {
   playerId: string;
   scorer: ScorerType;
+  /** By default, the largest. */
+  wantedGroup?: string;
+  onGroupChange: (key: string) => void;
   onOpenSession: (id: string) => void;
   onPlay: () => void;
 }
@@ -36,15 +39,16 @@ interface PupilSeriesProps {
 export function PupilSeries({
   playerId,
   scorer,
+  wantedGroup,
+  onGroupChange,
   onOpenSession,
   onPlay,
 }: PupilSeriesProps): ReactElement {
   const { t, say } = useWords();
   const sessions = [...useSessions({ playerId, scorer })].reverse();
-  const [groupKey, setGroupKey] = useState<string>();
   const [chosenMetric, setMetric] = useState<Metric>();
   const groups = groupsOf(sessions);
-  const group = groups.find(({ key }) => key === groupKey) ?? largestGroup(groups);
+  const group = groups.find(({ key }) => key === wantedGroup) ?? largestGroup(groups);
 
   if (!group) {
     return (
@@ -88,7 +92,7 @@ export function PupilSeries({
                 nameOf={(option) => say.metric(scorer, option)}
                 onChoose={setMetric}
               />
-              <GroupChips groups={groups} chosen={group} onChoose={setGroupKey} />
+              <GroupChips groups={groups} chosen={group} onChoose={onGroupChange} />
             </Later>
           </Card>
           <Later>

@@ -19,7 +19,6 @@ import {
 import { TREND_FIGURES } from '@/rules/progress';
 import type { ScorerType } from '@/rules/scorers';
 
-import type { Selection } from './selection';
 import { Sparkline } from './Sparkline';
 
 const LEVEL_TONES: Record<Level, PillTone> = {
@@ -55,7 +54,7 @@ interface PupilSummaryProps {
   scorer: ScorerType;
   metric: Metric;
   thresholds?: Thresholds;
-  onShow: Selection['onShow'];
+  onOpen: (playerId: string) => void;
 }
 
 export const PupilSummary = memo(function PupilSummary({
@@ -63,7 +62,7 @@ export const PupilSummary = memo(function PupilSummary({
   scorer,
   metric,
   thresholds,
-  onShow,
+  onOpen,
 }: PupilSummaryProps): ReactElement {
   const { t, say } = useWords();
   const { player, sessions, trend, otherSettings } = overview;
@@ -73,7 +72,7 @@ export const PupilSummary = memo(function PupilSummary({
   return (
     <Pressable
       role="button"
-      onPress={() => onShow({ view: 'pupil', playerId: player.id, scorer })}
+      onPress={() => onOpen(player.id)}
       testID="class-row"
       className={`${CARD} mb-2 min-h-12 justify-center gap-1 px-4 py-2.5 active:bg-background-100`}
     >
@@ -86,7 +85,7 @@ export const PupilSummary = memo(function PupilSummary({
             <Hint>
               {dotted(
                 t('count.sessions', { count: sessions.length }),
-                leftOut > 0 && t('classView.notCounted', { count: leftOut }),
+                leftOut > 0 && t('classView.notInTrend', { sessions: leftOut }),
               )}
             </Hint>
           )}

@@ -21,6 +21,7 @@ interface PupilViewProps extends Selection {
 export const PupilView = memo(function PupilView({
   playerId,
   wantedScorer,
+  wantedGroup,
   onShow,
   onOpenSession,
   onPlay,
@@ -50,12 +51,14 @@ export const PupilView = memo(function PupilView({
       <ScorerChips
         options={SCORERS}
         chosen={scorer}
-        onChoose={(chosen) => onShow({ scorer: chosen })}
+        onChoose={(chosen) => onShow({ scorer: chosen, group: undefined })}
       />
       <PupilSeries
         key={scorer}
         playerId={playerId}
         scorer={scorer}
+        wantedGroup={wantedGroup}
+        onGroupChange={(group) => onShow({ group })}
         onOpenSession={onOpenSession}
         onPlay={() => onPlay({ scorer, playerId })}
       />

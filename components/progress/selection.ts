@@ -1,3 +1,4 @@
+import type { SortOrder } from '@/rules/class-overview';
 import type { ScorerType } from '@/rules/scorers';
 
 export const PROGRESS_VIEWS = ['pupil', 'class'] as const;
@@ -8,9 +9,13 @@ export interface Selection {
   onClassChange: (className: string | undefined) => void;
   /** By default, the scorer played last. */
   wantedScorer?: ScorerType;
+  /** The key of a group of sessions. */
+  wantedGroup?: string;
   onShow: (wanted: {
     view?: (typeof PROGRESS_VIEWS)[number];
     playerId?: string;
     scorer?: ScorerType;
+    group?: string;
+    order?: SortOrder;
   }) => void;
 }

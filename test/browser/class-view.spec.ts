@@ -1,29 +1,28 @@
-import { button, expectToRead, find, option, press, text } from './support/actions';
+import { button, expectToRead, find, option, press, text, typePin } from './support/actions';
 import { TABLET } from './support/chromium';
 import { expect, test } from './support/fixtures';
-import { launch } from './support/launch';
+import { launch, PIN, type School } from './support/launch';
 import { DEEP, times, TOO_LONG } from './support/spots';
 
 const balls = (inZone: number, out: number) => [...times(inZone, DEEP), ...times(out, TOO_LONG)];
 
 test.use({ viewport: TABLET });
 
-test.beforeEach(({ page }) =>
-  launch(page, '/progress?view=class', {
-    players: ['Adam', 'Hugo', 'Zoé'].map((name) => ({ name, className: '4B' })),
-    saved: [
-      { player: 'Adam', balls: balls(1, 0), durationSec: 120 },
-      { player: 'Zoé', balls: balls(4, 6) },
-      { player: 'Hugo', balls: balls(9, 0) },
-      { player: 'Zoé', balls: balls(7, 3) },
-      { player: 'Hugo', balls: balls(8, 0) },
-    ],
-  }),
-);
+const SCHOOL: School = {
+  players: ['Adam', 'Hugo', 'Zoé'].map((name) => ({ name, className: '4B' })),
+  saved: [
+    { player: 'Adam', balls: balls(1, 0), durationSec: 120 },
+    { player: 'Zoé', balls: balls(4, 6) },
+    { player: 'Hugo', balls: balls(9, 0) },
+    { player: 'Zoé', balls: balls(7, 3) },
+    { player: 'Hugo', balls: balls(8, 0) },
+  ],
+};
 
 test('the class is compared in one group, and sorted by name, result or progress', async ({
   page,
 }) => {
+  await launch(page, '/progress?view=class', SCHOOL);
   await expectToRead(page, {
     'class-row': [
       'Adam Not scored yet',
@@ -49,7 +48,22 @@ test('the class is compared in one group, and sorted by name, result or progress
   await expect(option(page, 'Class')).toBeFocused();
 });
 
+test('behind a PIN, the class locks while a pupil is shown, and keeps its order', async ({
+  page,
+}) => {
+  await launch(page, '/progress?view=class', { ...SCHOOL, pin: PIN });
+  await typePin(page, PIN);
+  await option(page, 'By progress').tap();
+  await find(page, 'class-row').first().tap();
+  await expect(page.getByTestId('class-row')).toHaveCount(0);
+
+  await option(page, 'Class').tap();
+  await typePin(page, PIN);
+  await expectToRead(page, { 'class-row': [/^Zoé/, /^Hugo/, /^Adam/] });
+});
+
 test('levels show once three rising thresholds are set, and need 20 balls', async ({ page }) => {
+  await launch(page, '/progress?view=class', SCHOOL);
   await press(page, 'edit-levels');
   await find(page, 'threshold-fragile').fill('30');
   await find(page, 'threshold-satisfactory').fill('20');

@@ -25,8 +25,8 @@ it('gives every pupil a line, with no figures for those not scored in the group'
 
 it.each([
   ['result', ['Hugo', 'Mei', 'Zoé', 'Adam', 'Élise']],
-  ['progress', ['Zoé', 'Hugo', 'Adam', 'Élise', 'Mei']],
-] as const)('sorts by %s, highest first, then by name those with none', (order, names) => {
+  ['progress', ['Zoé', 'Hugo', 'Mei', 'Adam', 'Élise']],
+] as const)('sorts by %s, highest first, and those not scored last', (order, names) => {
   expect(classOverview(pupils, group, order).map(({ player }) => player.name)).toEqual(names);
 });
 
