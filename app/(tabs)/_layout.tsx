@@ -17,6 +17,7 @@ import { SettingsTab } from './settings';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+const PRELOADED = ['Players', 'History', 'Progress'];
 const PRELOAD_AFTER_MS = 500;
 
 /** Lighter than the stock bar, which redraws every icon twice on each change of screen. */
@@ -26,12 +27,12 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
     [navigation],
   );
 
-  // The long lists are drawn while the user is still reading Home.
+  // These tabs are drawn while the user is still reading Home.
   useEffect(() => {
-    const timer = setTimeout(
-      () => ['Players', 'History'].forEach((name) => navigation.preload(name)),
-      PRELOAD_AFTER_MS,
-    );
+    const timer = setTimeout(() => {
+      for (const { name, params } of navigation.getState().routes)
+        if (PRELOADED.includes(name)) navigation.preload(name, params);
+    }, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [navigation]);
 

@@ -41,7 +41,7 @@ const Tile = memo(function Tile({
       aria-label={ticked ? `${name}, ${t('setup.playedToday')}` : undefined}
       onPress={() => onChoose(player.id)}
       testID="player-tile"
-      className={`min-h-12 grow flex-row items-center justify-center gap-0.5 rounded-xl border p-1 shadow-card active:bg-primary-50 ${ground}`}
+      className={`min-h-12 grow flex-row items-center justify-center gap-0.5 rounded-xl border p-1 active:bg-primary-50 ${ground}`}
     >
       <Text variant="label" tone={chosen ? 'primary' : 'plain'} className="shrink text-center">
         {name}
@@ -57,6 +57,8 @@ interface PlayerTilesProps {
   onClassChange: (className: string | undefined) => void;
   chosenId?: string;
   tickedIds?: ReadonlySet<string>;
+  /** How many tiles to draw for now. */
+  atMost?: number;
   onChoose: (id: string) => void;
 }
 
@@ -67,6 +69,7 @@ export function PlayerTiles({
   onClassChange,
   chosenId,
   tickedIds,
+  atMost,
   onChoose,
 }: PlayerTilesProps): ReactElement {
   const { t } = useWords();
@@ -87,7 +90,7 @@ export function PlayerTiles({
         {(shown) => (
           <View role="radiogroup" aria-label={t('setup.player')}>
             <Grid columns={narrow ? 2 : columns}>
-              {shown.map((player) => (
+              {shown.slice(0, atMost).map((player) => (
                 <Tile
                   key={player.id}
                   player={player}
