@@ -6,7 +6,7 @@ export function ListBody<Item>(props: FlatListProps<Item>): ReactElement {
   return (
     <FlatList
       initialNumToRender={9}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={5}
       windowSize={5}
       contentContainerClassName="w-full max-w-reading grow self-center px-4 pb-4 pt-3"
       {...props}

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CardRow } from '@/components/shared/CardRow';
-import { Button } from '@/components/ui/Button';
+import { RowButton } from '@/components/shared/RowButton';
 import { useWords } from '@/hooks/useWords';
 import type { Player } from '@/rules/players';
 
@@ -31,20 +31,15 @@ export const RosterRow = memo(function RosterRow({
         testID="player-row"
         buttons={
           <>
-            <Button
-              iconOnly
-              variant="quiet"
+            <RowButton
               icon="edit"
               label={t('players.editNamed', { name })}
               onPress={() => onRequest({ player, to: 'edit' })}
             />
-            <Button
-              iconOnly
-              variant="quiet"
+            <RowButton
               icon="delete-outline"
               label={t('players.deleteNamed', { name })}
               onPress={() => onRequest({ player, to: 'delete' })}
-              className="mr-1"
             />
           </>
         }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Section } from '@/components/layout/Section';
 import { CardRow } from '@/components/shared/CardRow';
 import { dotted } from '@/components/shared/dotted';
+import { RowButton } from '@/components/shared/RowButton';
 import { ShowMore } from '@/components/shared/ShowMore';
 import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Text';
@@ -22,13 +23,10 @@ export function SchoolYearSection(): ReactElement {
   const [erasing, setErasing] = useState<EraseRequest>();
 
   const eraseButton = (name: string, erasure: Erasure): ReactElement => (
-    <Button
-      iconOnly
-      variant="quiet"
+    <RowButton
       icon="delete-forever"
       label={t('erase.named', { name })}
       onPress={() => setErasing({ title: t('erase.question', { name }), erasure })}
-      className="mr-1"
     />
   );
 
@@ -46,9 +44,7 @@ export function SchoolYearSection(): ReactElement {
               })}
               buttons={
                 <>
-                  <Button
-                    iconOnly
-                    variant="quiet"
+                  <RowButton
                     icon="edit"
                     label={t('classes.rename', { name })}
                     onPress={() => setRenaming(name)}
