@@ -82,7 +82,7 @@ export function ProgressTab({
         <>
           {pupil && (
             <ChoosePlayerButton
-              iconOnly
+              iconOnly={!wide}
               label={t('players.change')}
               players={players}
               current={pupil}
