@@ -27,7 +27,6 @@ function LockedBody(): ReactElement {
   );
 }
 
-/** `top` stays in view above the keypad. */
 export function GuardedBody({ children }: { children: ReactNode }): ReactNode {
   return useLocked() ? <LockedBody /> : children;
 }
