@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Hint, Text } from '@/components/ui/Text';
 import { useTextScale } from '@/components/ui/TextScale';
 import { useScreenShape } from '@/hooks/useScreenShape';
@@ -25,10 +25,8 @@ export function TopBar({ title, titleLines, subtitle, onBack, action }: TopBarPr
       className={`min-h-14 flex-row items-center gap-2 bg-background-0 px-4 ${short ? 'py-1' : 'py-3'}`}
     >
       {onBack && (
-        <Button
-          iconOnly
+        <IconButton
           icon="arrow-back"
-          variant="quiet"
           label={t('action.back')}
           onPress={onBack}
           testID="back"

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Grid } from '@/components/layout/Grid';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Hint } from '@/components/ui/Text';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useWords } from '@/hooks/useWords';
@@ -65,10 +66,8 @@ export function Keypad({ prompt, error, disabled, onComplete }: KeypadProps): Re
           {[...'123456789'].map(key)}
           {!flat && <View />}
           {key('0')}
-          <Button
-            iconOnly
+          <IconButton
             icon="backspace"
-            variant="quiet"
             label={t('pin.eraseDigit')}
             onPress={() => setTyped(typed.slice(0, -1))}
             className="self-center"

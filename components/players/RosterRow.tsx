@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CardRow } from '@/components/shared/CardRow';
-import { RowButton } from '@/components/shared/RowButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { useWords } from '@/hooks/useWords';
 import type { Player } from '@/rules/players';
 
@@ -31,12 +31,12 @@ export const RosterRow = memo(function RosterRow({
         testID="player-row"
         buttons={
           <>
-            <RowButton
+            <IconButton
               icon="edit"
               label={t('players.editNamed', { name })}
               onPress={() => onRequest({ player, to: 'edit' })}
             />
-            <RowButton
+            <IconButton
               icon="delete-outline"
               label={t('players.deleteNamed', { name })}
               onPress={() => onRequest({ player, to: 'delete' })}

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { Section } from '@/components/layout/Section';
 import { CardRow } from '@/components/shared/CardRow';
 import { dotted } from '@/components/shared/dotted';
-import { RowButton } from '@/components/shared/RowButton';
 import { ShowMore } from '@/components/shared/ShowMore';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Hint } from '@/components/ui/Text';
 import { useAllPlayers } from '@/hooks/usePlayers';
 import { useWords } from '@/hooks/useWords';
@@ -23,7 +23,7 @@ export function SchoolYearSection(): ReactElement {
   const [erasing, setErasing] = useState<EraseRequest>();
 
   const eraseButton = (name: string, erasure: Erasure): ReactElement => (
-    <RowButton
+    <IconButton
       icon="delete-forever"
       label={t('erase.named', { name })}
       onPress={() => setErasing({ title: t('erase.question', { name }), erasure })}
@@ -44,7 +44,7 @@ export function SchoolYearSection(): ReactElement {
               })}
               buttons={
                 <>
-                  <RowButton
+                  <IconButton
                     icon="edit"
                     label={t('classes.rename', { name })}
                     onPress={() => setRenaming(name)}

@@ -18,7 +18,6 @@ const VARIANTS = {
   solid: { box: 'border-primary-600 bg-primary-600 active:bg-primary-700', tone: 'inverse' },
   outline: { box: 'border-outline-300 bg-background-0 active:bg-background-100', tone: 'plain' },
   link: { box: 'border-transparent active:bg-primary-50', tone: 'primary' },
-  quiet: { box: 'border-transparent active:bg-background-100', tone: 'plain' },
   caution: { box: 'border-outline-300 bg-background-0 active:bg-error-50', tone: 'error' },
   danger: { box: 'border-error-700 bg-error-700 active:bg-error-800', tone: 'inverse' },
 } satisfies Record<string, { box: string; tone: Tone }>;
