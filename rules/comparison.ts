@@ -1,44 +1,41 @@
 import { changeBetween } from './numbers';
-import { inDateOrder, type Conditions, type Session } from './session';
-import { sameFormat, type Format } from './setup';
+import { metricOf, type Format, type Scoring, type Session } from './session';
+import { lengthKey } from './setup';
 import { ballCount, missCount, scoreOf } from './tally';
-import { bonusOf, sizeOf, zonesOf, type ZoneConfig } from './zones';
+import { bonusOf, COEFFICIENT_FIELDS, sizeOf, zonesOf } from './zones';
 
-export const METRICS = ['score', 'ratio'] as const;
-export type Metric = (typeof METRICS)[number];
-
-const ZONE_ASPECTS = ['zones', 'bonuses', 'coefficients'] as const;
-type ZoneAspect = (typeof ZONE_ASPECTS)[number];
-export type Aspect = 'mode' | 'duration' | 'timePlayed' | ZoneAspect | 'layers';
+const SCORING_ASPECTS = ['zones', 'layers', 'bonuses', 'coefficients'] as const;
+type ScoringAspect = (typeof SCORING_ASPECTS)[number];
+export type Aspect = 'mode' | 'length' | 'timePlayed' | ScoringAspect;
 
 // Only what is in play counts: the size of a zone that is off changes nothing.
-const IN_PLAY: Record<ZoneAspect, (config: ZoneConfig) => unknown> = {
-  zones: (config) => sizeOf(config)?.pct,
-  bonuses: (config) => String(zonesOf(config).map((zone) => bonusOf(config, zone))),
-  coefficients: (config) => String([config.coefExchange, config.coefPoint, config.coefWinner]),
+const IN_PLAY: Record<ScoringAspect, (scoring: Scoring) => string> = {
+  zones: ({ configSnapshot }) => String(sizeOf(configSnapshot)?.pct ?? 'half'),
+  layers: ({ layers }) => layers.join('.'),
+  bonuses: ({ configSnapshot }) =>
+    String(zonesOf(configSnapshot).map((zone) => bonusOf(configSnapshot, zone))),
+  coefficients: ({ configSnapshot, layers }) =>
+    String(layers.map((layer) => configSnapshot[COEFFICIENT_FIELDS[layer]])),
 };
 
-export function zoneDifferences(a: ZoneConfig, b: ZoneConfig): ZoneAspect[] {
-  // Most sessions of a lesson share one record.
-  if (a === b) return [];
-  return ZONE_ASPECTS.filter((aspect) => IN_PLAY[aspect](a) !== IN_PLAY[aspect](b));
-}
+/** Equal for sessions with the same zone size and layers, which is all that a mark depends on. */
+export const targetKey = (scoring: Scoring): string =>
+  `${IN_PLAY.zones(scoring)}-${IN_PLAY.layers(scoring)}`;
 
-function settingDifferences(a: Conditions, b: Conditions): Aspect[] {
-  const inZones = zoneDifferences(a.configSnapshot, b.configSnapshot);
-  return a.layers.join() === b.layers.join() ? inZones : [...inZones, 'layers'];
-}
+/** Equal for sessions in which the same ball is worth the same. */
+export const scoringKey = (scoring: Scoring): string =>
+  SCORING_ASPECTS.map((aspect) => IN_PLAY[aspect](scoring)).join('-');
 
-export const sameSettings = (a: Conditions, b: Conditions): boolean =>
-  settingDifferences(a, b).length === 0;
+/** Equal for sessions of one mode and length. */
+export const formatKey = ({ mode, limit }: Format): string => `${mode}-${lengthKey(limit)}`;
 
 /** What keeps two sessions of one scorer from being compared. */
 export function differences(a: Session, b: Session): Aspect[] {
   const aspects: Aspect[] = [];
   if (a.mode !== b.mode) aspects.push('mode');
-  if (a.durationSec !== b.durationSec) aspects.push('duration');
+  if (lengthKey(a.limit) !== lengthKey(b.limit)) aspects.push('length');
   else if (a.elapsedSec !== b.elapsedSec && metricOf(a) === 'score') aspects.push('timePlayed');
-  return [...aspects, ...settingDifferences(a, b)];
+  return [...aspects, ...SCORING_ASPECTS.filter((each) => IN_PLAY[each](a) !== IN_PLAY[each](b))];
 }
 
 const FIGURES = ['score', 'ratio', 'balls', 'misses'] as const;
@@ -59,45 +56,7 @@ export function compareFigures(a: Session, b: Session): ComparedFigure[] {
   };
   return FIGURES.map((name) => {
     const [from, to] = [read[name](a), read[name](b)];
-    return {
-      name,
-      from,
-      to,
-      change: from === undefined || to === undefined ? undefined : changeBetween(from, to),
-    };
+    const change = from === undefined || to === undefined ? undefined : changeBetween(from, to);
+    return { name, from, to, change };
   });
-}
-
-export const metricOf = ({ mode }: Format): Metric => (mode === 'ratio' ? 'ratio' : 'score');
-
-export const resultOf = (session: Session, metric: Metric): number | undefined =>
-  metric === 'ratio' ? session.ratio : scoreOf(session);
-
-/** The results that can back a claim: a score grows with time, so it needs the full duration. */
-export function fairResults(sessions: readonly Session[], metric: Metric): number[] {
-  return sessions
-    .filter((session) => metric === 'ratio' || session.elapsedSec === session.durationSec)
-    .flatMap((session) => resultOf(session, metric) ?? []);
-}
-
-interface Standing {
-  change: number;
-  personalBest: boolean;
-}
-
-/** How a session stands against the player's earlier ones under the same conditions. */
-export function standingOf(session: Session, saved: readonly Session[]): Standing | undefined {
-  const alike = saved.filter(
-    (other) =>
-      other.playerId === session.playerId &&
-      other.scorerType === session.scorerType &&
-      other.startedAt < session.startedAt &&
-      sameFormat(other, session) &&
-      sameSettings(other, session),
-  );
-  const earlier = fairResults(inDateOrder(alike), metricOf(session));
-  const previous = earlier.at(-1);
-  const [result] = fairResults([session], metricOf(session));
-  if (result === undefined || previous === undefined) return undefined;
-  return { change: changeBetween(previous, result), personalBest: result > Math.max(...earlier) };
 }

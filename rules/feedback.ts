@@ -10,8 +10,8 @@ export interface FeedbackMessage {
   text: string;
   createdAt: string;
   status: 'queued' | 'sent' | 'failed';
-  /** Why the endpoint refused it. */
-  error?: string;
+  /** The HTTP status with which the endpoint refused it. */
+  refusedWith?: number;
 }
 
 export const feedbackLength = (text: string): number => lengthOf(text.trim());

@@ -1,13 +1,6 @@
-import { isMiss, LAYERS, type ImpactKind } from './scorers';
+import { isLayer, isMiss, type ImpactKind, type ZoneId } from './scorers';
 import type { Point } from './table';
-import {
-  bonusOf,
-  COEFFICIENT_FIELDS,
-  zoneAt,
-  zonesOf,
-  type ZoneConfig,
-  type ZoneId,
-} from './zones';
+import { bonusOf, COEFFICIENT_FIELDS, zoneAt, zonesOf, type ZoneConfig } from './zones';
 
 /** What the pupil recorded. A ball added by a button has no position. */
 export interface Ball extends Partial<Point> {
@@ -17,8 +10,6 @@ export interface Ball extends Partial<Point> {
 
 /** A ball with what it scored. */
 export interface Impact extends Ball {
-  id: string;
-  sessionId: string;
   zoneId?: ZoneId;
   bonusApplied: number;
 }
@@ -35,25 +26,11 @@ function zoneOfBall(config: ZoneConfig, ball: Ball): ZoneId | undefined {
 
 function weightOf(config: ZoneConfig, kind: ImpactKind): number {
   if (isMiss(kind)) return 0;
-  const layer = LAYERS.find((candidate) => candidate === kind);
-  return layer ? config[COEFFICIENT_FIELDS[layer]] : 1;
+  return isLayer(kind) ? config[COEFFICIENT_FIELDS[kind]] : 1;
 }
 
-export function scoreBall(
-  session: { id: string; configSnapshot: ZoneConfig },
-  ball: Ball,
-  index: number,
-): Impact {
-  const config = session.configSnapshot;
+export function scoreBall<B extends Ball>(config: ZoneConfig, ball: B): B & Impact {
   const zoneId = zoneOfBall(config, ball);
-  return {
-    id: `${session.id}-${index}`,
-    sessionId: session.id,
-    x: ball.x,
-    y: ball.y,
-    kind: ball.kind,
-    tSec: ball.tSec,
-    zoneId,
-    bonusApplied: (zoneId ? bonusOf(config, zoneId) : 1) * weightOf(config, ball.kind),
-  };
+  const bonus = zoneId ? bonusOf(config, zoneId) : 1;
+  return { ...ball, zoneId, bonusApplied: bonus * weightOf(config, ball.kind) };
 }

@@ -1,5 +1,10 @@
 export const PIN_LENGTH = 4;
 
+/** The app locks after this long untouched. */
+export const IDLE_LOCK_SEC = 2 * 60;
+/** Waiting this long removes the PIN. It is longer than a lesson, so that no pupil can do it. */
+export const REMOVAL_WAIT_SEC = 3 * 60 * 60;
+
 const FREE_TRIES = 5;
 const FIRST_WAIT_SEC = 30;
 const LONGEST_WAIT_SEC = 300;

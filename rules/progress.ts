@@ -1,80 +1,51 @@
-import { fairResults, resultOf, sameSettings, type Metric } from './comparison';
-import { changeBetween } from './numbers';
-import type { Session } from './session';
-import { sameFormat, type Format } from './setup';
+import { groupBy, rankedBy } from './collections';
+import { formatKey, scoringKey } from './comparison';
+import { metricOf, METRICS, resultOf, type Format, type Metric, type Session } from './session';
 
-// Every function here takes the sessions of one scorer, in date order.
+// Every function here takes the sessions of one scorer, in the order of play.
 
-/** Sessions of one mode and duration. */
-export interface Group extends Format {
+/** What a chart can draw: one figure, over the sessions of one mode and length. */
+export interface Line extends Format {
   key: string;
+  metric: Metric;
   sessions: readonly Session[];
 }
 
 export interface ProgressPoint {
   session: Session;
   value?: number;
-  comparable: boolean;
+  onLine: boolean;
   settingsChanged: boolean;
 }
 
-export const TREND_FIGURES = ['first', 'latest', 'best'] as const;
-
-export interface Trend {
-  values: readonly number[];
-  first: number;
-  latest: number;
-  best: number;
-  /** None until there are two results. */
-  change?: number;
-}
-
-/** The groups, the one played latest first. */
-export function groupsOf(sessions: readonly Session[]): Group[] {
-  const latest = sessions.at(-1);
-  if (!latest) return [];
-  const { mode, durationSec } = latest;
-  return [
-    {
-      key: `${mode}-${durationSec ?? 'open'}`,
+/** The largest group comes first, the latest on a tie; within a group, the figure of its mode. */
+export function linesOf(sessions: readonly Session[]): Line[] {
+  const groups = rankedBy([...groupBy(sessions, formatKey)], ([, group]) => [
+    -group.length,
+    -sessions.findLastIndex((session) => session === group.at(-1)),
+  ]);
+  return groups.flatMap(([groupKey, group]) => {
+    const [{ mode, limit }] = group;
+    const own = metricOf({ mode, limit });
+    return rankedBy(METRICS, (metric) => [Number(metric !== own)]).map((metric) => ({
+      key: metric === own ? groupKey : `${groupKey}-${metric}`,
       mode,
-      durationSec,
-      sessions: sessions.filter((session) => sameFormat(session, latest)),
-    },
-    ...groupsOf(sessions.filter((session) => !sameFormat(session, latest))),
-  ];
+      limit,
+      metric,
+      sessions: group,
+    }));
+  });
 }
 
-/** On a tie, the one played latest. */
-export function largestGroup(groups: readonly Group[]): Group | undefined {
-  const most = Math.max(...groups.map(({ sessions }) => sessions.length));
-  return groups.find(({ sessions }) => sessions.length === most);
-}
+export const chosenLine = (lines: readonly Line[], key: string | undefined): Line | undefined =>
+  lines.find((line) => line.key === key) ?? lines[0];
 
-export function pointsOf(
-  sessions: readonly Session[],
-  line: Format,
-  metric: Metric,
-): ProgressPoint[] {
+export function pointsOf(sessions: readonly Session[], line: Line): ProgressPoint[] {
+  const settings = sessions.map(scoringKey);
   return sessions.map((session, index) => ({
     session,
-    value: resultOf(session, metric),
-    comparable: sameFormat(session, line),
-    settingsChanged: !sameSettings(session, sessions[index - 1] ?? session),
+    value: resultOf(session, line.metric),
+    onLine: formatKey(session) === formatKey(line),
+    settingsChanged: index > 0 && settings[index] !== settings[index - 1],
   }));
-}
-
-export function likeTheLatest(sessions: readonly Session[]): Session[] {
-  const latest = sessions.at(-1);
-  return latest ? sessions.filter((session) => sameSettings(session, latest)) : [];
-}
-
-/** What can honestly be said of one player's sessions in one group. */
-export function trendOf(sessions: readonly Session[], metric: Metric): Trend | undefined {
-  const values = fairResults(likeTheLatest(sessions), metric);
-  const [first] = values;
-  const latest = values.at(-1);
-  if (first === undefined || latest === undefined) return undefined;
-  const change = values.length > 1 ? changeBetween(first, latest) : undefined;
-  return { values, first, latest, best: Math.max(...values), change };
 }

@@ -1,88 +1,111 @@
-import { hasPosition, scoreBall, type Ball, type Impact } from './impacts';
-import { buttonKinds, isMiss, kindOfTap, type ImpactKind } from './scorers';
-import { elapsedSeconds, ranOutOfTime, type OpenSession } from './session';
-import { isOnTable, nearestOnTable, roundPoint, type Point } from './table';
+import { ballsOf, elapsedSeconds, scoresBoth, type Bout, type LoggedBall } from './bout';
+import { hasPosition, scoreBall, type Ball } from './impacts';
+import { buttonKinds, hasLayers, isMiss, recordedKinds, SCORERS, type ImpactKind } from './scorers';
+import { isNearTable, isOnTable, nearestOnTable, roundPoint, type Point } from './table';
 
-const MAX_IMPACTS = 500;
+const MAX_BALLS_A_SIDE = 500;
 
-export const isFull = ({ impacts }: OpenSession): boolean => impacts.length >= MAX_IMPACTS;
+/** What each button does when the latest ball already has its name. */
+const ONCE_NAMED: Record<ImpactKind, 'rename' | 'add' | 'nothing'> = {
+  exchange: 'rename',
+  point: 'rename',
+  winner: 'rename',
+  smashWon: 'add',
+  smashLost: 'add',
+  out: 'add',
+  landed: 'nothing',
+};
 
-const takesBalls = (session: OpenSession): boolean =>
-  session.state === 'running' && !isFull(session);
-
-/** The latest ball, if no button has been pressed for it. */
-function unnamedTap({ impacts, named }: OpenSession): Impact | undefined {
-  return named.at(-1) === impacts.length - 1 ? undefined : impacts.at(-1);
+function placesLeft(bout: Bout, side: number): number {
+  const places = bout.limit.kind === 'balls' ? bout.limit.balls : MAX_BALLS_A_SIDE;
+  return places - ballsOf(bout, side).length;
 }
 
-function withLatest(session: OpenSession, index: number, ball: Ball): OpenSession {
-  return {
-    ...session,
-    impacts: [...session.impacts.slice(0, index), scoreBall(session, ball, index)],
-  };
+export const isFull = (bout: Bout, side: number): boolean => placesLeft(bout, side) <= 0;
+
+const takesBalls = (bout: Bout, side: number): boolean =>
+  bout.state === 'running' && !isFull(bout, side);
+
+function append(bout: Bout, ball: Omit<Ball, 'tSec'> & Pick<LoggedBall, 'hitter' | 'named'>): Bout {
+  const scored = scoreBall(bout.configSnapshot, { ...ball, tSec: elapsedSeconds(bout) });
+  return { ...bout, balls: [...bout.balls, scored] };
 }
 
-function withLatestNamed(session: OpenSession, index: number, ball: Ball): OpenSession {
-  return { ...withLatest(session, index, ball), named: [...new Set([...session.named, index])] };
+function amend(bout: Bout, ball: LoggedBall, changes: Partial<LoggedBall>): Bout {
+  const amended = scoreBall(bout.configSnapshot, { ...ball, ...changes });
+  return { ...bout, balls: bout.balls.map((other) => (other === ball ? amended : other)) };
 }
 
-export function recordTap(session: OpenSession, tapped: Point): OpenSession {
-  if (!takesBalls(session)) return session;
+export function recordTap(bout: Bout, tapped: Point, hitter: number): Bout {
   const point = roundPoint(tapped);
-  const kind = kindOfTap(session, isOnTable(point));
-  return withLatest(session, session.impacts.length, {
-    ...point,
-    kind,
-    tSec: elapsedSeconds(session),
-  });
+  const kind = recordedKinds(bout).find((each) => isMiss(each) !== isOnTable(point));
+  if (!kind || !takesBalls(bout, hitter)) return bout;
+  return append(bout, { ...point, kind, hitter, named: false });
+}
+
+/** The latest ball. When a miss ends a rally of two, it is the ball that won the point. */
+export function ballToName(bout: Bout): LoggedBall | undefined {
+  const latest = bout.balls.at(-1);
+  const endsRally = latest && isMiss(latest.kind) && scoresBoth(bout) && hasLayers(bout.scorerType);
+  return endsRally ? bout.balls.findLast(({ hitter }) => hitter !== latest.hitter) : latest;
 }
 
 /** A smash was tapped and nobody has said how it ended. The question outlives the beep. */
-export function awaitsVerdict(session: OpenSession): boolean {
-  const canAnswer = session.state !== 'finished' || ranOutOfTime(session);
-  return session.scorerType === 'smash' && canAnswer && unnamedTap(session) !== undefined;
+export function awaitsVerdict({ scorerType, balls, endReason }: Bout): boolean {
+  const isUnnamed = balls.at(-1)?.named === false;
+  return SCORERS[scorerType].hit === 'won' && isUnnamed && endReason !== 'stopped';
 }
 
-/** What a kind's button would do: name the latest ball, add one, or nothing, being disabled. */
-export function buttonEffect(session: OpenSession, kind: ImpactKind): 'name' | 'add' | undefined {
-  if (!buttonKinds(session).includes(kind)) return undefined;
-  if (awaitsVerdict(session)) return 'name';
-  if (session.state === 'finished') return undefined;
-
-  const add = takesBalls(session) ? 'add' : undefined;
-  switch (kind) {
-    case 'smashWon':
-    case 'smashLost':
-      return add;
-    case 'out':
-      return unnamedTap(session)?.kind === 'out' ? 'name' : add;
-    case 'landed':
-      return unnamedTap(session) ? 'name' : undefined;
-    default: {
-      const latest = session.impacts.at(-1);
-      return latest && latest.kind !== 'out' ? 'name' : undefined;
-    }
-  }
+function isAbout(kind: ImpactKind, ball: LoggedBall): boolean {
+  // After a tap on the table, Out is about the next ball, which missed.
+  if (kind === 'out' && !isMiss(ball.kind)) return false;
+  return !ball.named || ONCE_NAMED[kind] === 'rename';
 }
 
-export function pressKind(session: OpenSession, kind: ImpactKind): OpenSession {
-  const effect = buttonEffect(session, kind);
-  const count = session.impacts.length;
-  if (effect === 'add')
-    return withLatestNamed(session, count, { kind, tSec: elapsedSeconds(session) });
-
-  const latest = session.impacts.at(-1);
-  if (!effect || !latest) return session;
-  // A good ball tapped off the table clipped its edge.
-  const position = hasPosition(latest) && !isMiss(kind) ? nearestOnTable(latest) : undefined;
-  return withLatestNamed(session, count - 1, { ...latest, ...position, kind });
+/** A miss turns good only as an edge ball: just tapped, and just off the table. */
+function canBecome(ball: LoggedBall, kind: ImpactKind): boolean {
+  if (isMiss(kind) || !isMiss(ball.kind)) return true;
+  return !ball.named && hasPosition(ball) && isNearTable(ball);
 }
 
-export const canUndo = ({ state, impacts }: OpenSession): boolean =>
-  state !== 'finished' && impacts.length > 0;
+/** What a kind's button would do: name a ball, add one, or nothing, being disabled. */
+export function buttonEffect(bout: Bout, kind: ImpactKind): 'name' | 'add' | undefined {
+  const isOver = bout.state === 'finished' && !awaitsVerdict(bout);
+  if (isOver || !buttonKinds(bout).includes(kind)) return undefined;
+  const ball = ballToName(bout);
+  if (ball && isAbout(kind, ball)) return canBecome(ball, kind) ? 'name' : undefined;
+  // With two players, a button cannot tell whose ball it would add.
+  return ONCE_NAMED[kind] === 'add' && !scoresBoth(bout) && takesBalls(bout, 0) ? 'add' : undefined;
+}
 
-export function undo(session: OpenSession): OpenSession {
-  if (!canUndo(session)) return session;
-  const impacts = session.impacts.slice(0, -1);
-  return { ...session, impacts, named: session.named.filter((index) => index < impacts.length) };
+export function pressKind(bout: Bout, kind: ImpactKind): Bout {
+  const effect = buttonEffect(bout, kind);
+  if (effect === 'add') return append(bout, { kind, hitter: 0, named: true });
+  const ball = ballToName(bout);
+  if (!effect || !ball) return bout;
+  const position = hasPosition(ball) && !isMiss(kind) ? nearestOnTable(ball) : undefined;
+  return amend(bout, ball, { ...position, kind, named: true });
+}
+
+export const canUndo = ({ state, balls }: Bout): boolean =>
+  state !== 'finished' && balls.length > 0;
+
+/** The ball that is left counts as named, so that the next button cannot spoil it. */
+export function undo(bout: Bout): Bout {
+  if (!canUndo(bout)) return bout;
+  const shorter = { ...bout, balls: bout.balls.slice(0, -1) };
+  const latest = shorter.balls.at(-1);
+  return latest ? amend(shorter, latest, { named: true }) : shorter;
+}
+
+/**
+ * Makes a move as of when the log had `ballCount` balls, and keeps the later ones. A press counts
+ * when its finger lifts, yet it is not about a ball that another finger tapped meanwhile.
+ */
+export function backdate(bout: Bout, ballCount: number, move: (bout: Bout) => Bout): Bout {
+  const earlier = { ...bout, balls: bout.balls.slice(0, ballCount) };
+  const moved = move(earlier);
+  const joined = { ...moved, balls: [...moved.balls, ...bout.balls.slice(ballCount)] };
+  const fits = bout.sides.every((_, side) => placesLeft(joined, side) >= 0);
+  return moved !== earlier && fits ? joined : bout;
 }

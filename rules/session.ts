@@ -1,96 +1,61 @@
-import type { Impact } from './impacts';
-import { placementOf, type Placement } from './placement';
-import type { ScorerType } from './scorers';
-import type { Setup } from './setup';
-import { tallyOf, type Tally } from './tally';
+import type { Lineup } from './lineup';
+import type { Placement } from './placement';
+import type { Layer, Mode, ScorerType } from './scorers';
+import type { Limit } from './setup';
+import { hitCount, scoreOf, type Tally } from './tally';
 import type { ZoneConfig } from './zones';
 
-/** Everything, besides the play itself, that decides a result. */
-export interface Conditions extends Setup {
-  scorerType: ScorerType;
+export const METRICS = ['score', 'ratio'] as const;
+export type Metric = (typeof METRICS)[number];
+
+export type EndReason = 'timeUp' | 'seriesDone' | 'stopped';
+
+/** How a session is scored, and how long it lasts. */
+export interface Format {
+  mode: Mode;
+  limit: Limit;
+}
+
+/** What each ball is worth. */
+export interface Scoring {
   configSnapshot: ZoneConfig;
+  layers: readonly Layer[];
 }
 
-export interface Sides {
-  playerId: string;
-  opponentLabel?: string;
+/** Everything, besides the play itself, that decides a result. */
+export interface Conditions extends Format, Scoring {
+  scorerType: ScorerType;
 }
 
-export interface SessionPlan extends Conditions, Sides {}
-
-interface StartedSession extends SessionPlan {
+/** One player's part in a finished bout, with the figures that lists and charts need. */
+export interface Session extends Conditions, Lineup, Tally {
   id: string;
+  /** The opponent's session, when both players were scored. */
+  pairedId?: string;
   startedAt: string;
-}
-
-/** The session between Start and Save. */
-export interface OpenSession extends StartedSession {
-  state: 'running' | 'paused' | 'finished';
-  elapsedMs: number;
-  /** While running: the monotonic time at which `elapsedMs` was true. */
-  measuredAt: number;
-  impacts: readonly Impact[];
-  /** Indexes of the impacts for which a button was pressed. */
-  named: readonly number[];
-}
-
-/** A session that is over, with the figures that lists and charts need. */
-export interface Session extends StartedSession, Tally {
-  state: 'finished' | 'saved';
   elapsedSec: number;
+  endReason: EndReason;
   placement: Placement;
 }
 
-export function start(session: StartedSession, now: number): OpenSession {
-  return { ...session, state: 'running', elapsedMs: 0, measuredAt: now, impacts: [], named: [] };
+export function conditionsOf(played: Conditions): Conditions {
+  const { scorerType, mode, limit, layers, configSnapshot } = played;
+  return { scorerType, mode, limit, layers, configSnapshot };
 }
 
-export const elapsedSeconds = ({ elapsedMs }: OpenSession): number => Math.floor(elapsedMs / 1000);
+export const endedEarly = ({ limit, endReason }: Session): boolean =>
+  endReason === 'stopped' && limit.kind !== 'never';
 
-export const ranOutOfTime = (session: OpenSession): boolean =>
-  elapsedSeconds(session) === session.durationSec;
+export const metricOf = ({ mode }: Format): Metric => (mode === 'ratio' ? 'ratio' : 'score');
 
-/** Brings the clock up to `now`. It comes before every other move, so none passes the deadline. */
-export function advance(session: OpenSession, now: number): OpenSession {
-  if (session.state !== 'running') return session;
-  const limitMs = (session.durationSec ?? Infinity) * 1000;
-  const elapsedMs = Math.min(session.elapsedMs + (now - session.measuredAt), limitMs);
-  return {
-    ...session,
-    elapsedMs,
-    measuredAt: now,
-    state: elapsedMs < limitMs ? 'running' : 'finished',
-  };
-}
+export const resultOf = (session: Session, metric: Metric): number | undefined =>
+  metric === 'ratio' ? session.ratio : scoreOf(session);
 
-export function pause(session: OpenSession): OpenSession {
-  return session.state === 'running' ? { ...session, state: 'paused' } : session;
-}
-
-export function resume(session: OpenSession, now: number): OpenSession {
-  return session.state === 'paused' ? { ...session, state: 'running', measuredAt: now } : session;
-}
-
-export function end(session: OpenSession): OpenSession {
-  return { ...session, state: 'finished' };
-}
-
-export function summarise(session: OpenSession): Session {
-  const { impacts, named, elapsedMs, measuredAt, ...started } = session;
-  return {
-    ...started,
-    ...tallyOf(session.scorerType, impacts),
-    state: 'finished',
-    elapsedSec: elapsedSeconds(session),
-    placement: placementOf(impacts),
-  };
-}
-
-export const endedEarly = ({ durationSec, elapsedSec }: Session): boolean =>
-  durationSec !== undefined && elapsedSec < durationSec;
-
-export function inDateOrder(sessions: readonly Session[]): Session[] {
-  return [...sessions].sort((a, b) =>
-    a.startedAt < b.startedAt ? -1 : Number(a.startedAt > b.startedAt),
-  );
+/** A series' goal, and whether the session reached it. */
+export function goalOf(
+  session: Session,
+): { goal: number; balls: number; reached: boolean } | undefined {
+  const { limit } = session;
+  if (limit.kind !== 'balls' || limit.goal === undefined) return undefined;
+  return { goal: limit.goal, balls: limit.balls, reached: hitCount(session) >= limit.goal };
 }

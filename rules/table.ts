@@ -9,7 +9,10 @@ export interface Point {
   y: number;
 }
 
-export const QUARTER_TURNS = [0, 1, 2, 3] as const;
+/** How far off the table a tap can still be an edge ball, in thousandths. */
+const EDGE_REACH = 50;
+
+const QUARTER_TURNS = [0, 1, 2, 3] as const;
 export type QuarterTurns = (typeof QUARTER_TURNS)[number];
 
 // Adding 0 turns -0, which JSON cannot hold, into 0.
@@ -21,6 +24,10 @@ export function roundPoint({ x, y }: Point): Point {
 
 export function isOnTable({ x, y }: Point): boolean {
   return x >= 0 && x <= 1 && y >= 0 && y <= 1;
+}
+
+export function isNearTable({ x, y }: Point): boolean {
+  return [x, y].every((value) => Math.abs(thousandths(value) - 500) <= 500 + EDGE_REACH);
 }
 
 export function nearestOnTable({ x, y }: Point): Point {

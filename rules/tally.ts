@@ -1,6 +1,6 @@
 import type { Impact } from './impacts';
 import { percent, sum, type Fraction } from './numbers';
-import type { ImpactKind, ScorerType } from './scorers';
+import { SCORERS, type ImpactKind, type ScorerType } from './scorers';
 
 export type KindCounts = Record<ImpactKind, number>;
 
@@ -22,22 +22,25 @@ export function noBalls(): KindCounts {
 
 export const ballCount = ({ counts }: Counted): number => sum(Object.values(counts));
 
+export const hasBalls = (counted: Counted): boolean => ballCount(counted) > 0;
+
 export const missCount = ({ counts }: Counted): number => counts.out + counts.smashLost;
 
-export function ratioCounts({ scorerType, counts, inZone }: Counted): Fraction {
-  switch (scorerType) {
-    case 'smash':
-      return { hits: counts.smashWon, total: counts.smashWon + counts.smashLost };
-    case 'exchanges':
-      return { hits: inZone, total: counts.exchange + counts.point + counts.winner };
-    default:
-      return { hits: inZone, total: counts.landed + counts.out };
-  }
+export const pointsWon = ({ counts }: Counted): number => counts.point + counts.winner;
+
+/** The balls that did what the scorer asks. */
+export function hitCount({ scorerType, counts, inZone }: Counted): number {
+  return SCORERS[scorerType].hit === 'won' ? counts.smashWon : inZone;
 }
 
-/** The figure that stands beside the ratio: the number of smashes, or else the bonus score. */
+export function ratioCounts(counted: Counted): Fraction {
+  const leftOut = SCORERS[counted.scorerType].missesInRatio ? 0 : missCount(counted);
+  return { hits: hitCount(counted), total: ballCount(counted) - leftOut };
+}
+
+/** The figure that stands beside the ratio. */
 export function scoreOf(tally: Tally): number {
-  return tally.scorerType === 'smash' ? ballCount(tally) : tally.bonusScore;
+  return SCORERS[tally.scorerType].headline === 'count' ? ballCount(tally) : tally.bonusScore;
 }
 
 export function tallyOf(scorerType: ScorerType, impacts: readonly Impact[]): Tally {
@@ -48,15 +51,4 @@ export function tallyOf(scorerType: ScorerType, impacts: readonly Impact[]): Tal
     tally.bonusScore += bonusApplied;
   }
   return { ...tally, ratio: percent(ratioCounts(tally)) };
-}
-
-export function subtotalOf(
-  scorerType: ScorerType,
-  impacts: readonly Impact[],
-  kinds: readonly ImpactKind[],
-): Tally {
-  return tallyOf(
-    scorerType,
-    impacts.filter(({ kind }) => kinds.includes(kind)),
-  );
 }

@@ -23,3 +23,11 @@ export const isBlank = (text: string): boolean =>
 export function lengthOf(text: string): number {
   return Array.from(text).length;
 }
+
+let collator: Intl.Collator | undefined;
+
+export function alphabetically(a: string, b: string): number {
+  // One collator, made when first needed: building one is slow on Hermes.
+  collator ??= new Intl.Collator('fr', { numeric: true });
+  return collator.compare(a, b);
+}

@@ -1,12 +1,11 @@
 import type { Range } from './numbers';
-import type { Layer, ScorerType } from './scorers';
+import { SCORERS, type Layer, type ScorerType, type ZoneId } from './scorers';
 import { HALF_DEPTH_CM, TABLE_WIDTH_CM, thousandths, type Point } from './table';
 
-export const ZONE_IDS = ['rear', 'left', 'right', 'deep', 'half'] as const;
-export type ZoneId = (typeof ZONE_IDS)[number];
-
-export const DEPTH_RANGE: Range = { min: 10, max: 50, step: 1 };
-export const WIDTH_RANGE: Range = { min: 10, max: 40, step: 1 };
+const SIZES = {
+  rearDepthPct: { range: { min: 10, max: 50, step: 1 }, fullCm: HALF_DEPTH_CM },
+  sideWidthPct: { range: { min: 10, max: 40, step: 1 }, fullCm: TABLE_WIDTH_CM },
+};
 export const BONUS_RANGE: Range = { min: 0, max: 10, step: 1 };
 export const COEFFICIENT_RANGE: Range = { min: 0.5, max: 5, step: 0.5 };
 
@@ -30,41 +29,30 @@ export const COEFFICIENT_FIELDS = {
   winner: 'coefWinner',
 } as const satisfies Record<Layer, keyof ZoneConfig>;
 
-const DEFAULT_BONUSES: Record<ScorerType, ZoneConfig['zoneBonuses']> = {
-  exchanges: { deep: 2, half: 1 },
-  rear: { rear: 3 },
-  side: { left: 3, right: 3 },
-  smash: { deep: 2, half: 1 },
-};
-
 export function defaultConfig(scorerType: ScorerType): ZoneConfig {
   return {
     id: scorerType,
     scorerType,
     rearDepthPct: 30,
     sideWidthPct: 20,
-    deepZoneOn: scorerType === 'exchanges',
-    zoneBonuses: DEFAULT_BONUSES[scorerType],
+    deepZoneOn: SCORERS[scorerType].zoneSwitch === 'on',
+    zoneBonuses: SCORERS[scorerType].defaultBonuses,
     coefExchange: 1,
     coefPoint: 2,
     coefWinner: 3,
   };
 }
 
-export const offersDeepZone = (scorerType: ScorerType): boolean =>
-  'deep' in DEFAULT_BONUSES[scorerType];
-
 /** The targets. They never overlap, so a ball has one bonus at most. */
 export function zonesOf({ scorerType, deepZoneOn }: ZoneConfig): readonly ZoneId[] {
-  if (scorerType === 'rear') return ['rear'];
-  if (scorerType === 'side') return ['left', 'right'];
-  return deepZoneOn ? ['deep'] : ['half'];
+  const { zones, zoneSwitch } = SCORERS[scorerType];
+  return zoneSwitch && !deepZoneOn ? ['half'] : zones;
 }
 
 export const bonusOf = (config: ZoneConfig, zone: ZoneId): number => config.zoneBonuses[zone] ?? 1;
 
 /** A zone's opposite corners, in whole percentages of the half. */
-export function boundsOf(config: ZoneConfig, zone: ZoneId): { from: Point; to: Point } {
+export function zoneCorners(config: ZoneConfig, zone: ZoneId): { from: Point; to: Point } {
   return {
     from: {
       x: zone === 'right' ? 100 - config.sideWidthPct : 0,
@@ -79,13 +67,13 @@ export function zoneAt(config: ZoneConfig, point: Point): ZoneId | undefined {
   const x = thousandths(point.x);
   const y = thousandths(point.y);
   return zonesOf(config).find((zone) => {
-    const { from, to } = boundsOf(config, zone);
+    const { from, to } = zoneCorners(config, zone);
     return x >= from.x * 10 && x <= to.x * 10 && y >= from.y * 10 && y <= to.y * 10;
   });
 }
 
 export interface ZoneSize {
-  field: 'rearDepthPct' | 'sideWidthPct';
+  field: keyof typeof SIZES;
   range: Range;
   pct: number;
   cm: number;
@@ -94,9 +82,7 @@ export interface ZoneSize {
 /** The one adjustable size of a scorer's zones; none when the whole half is the target. */
 export function sizeOf(config: ZoneConfig): ZoneSize | undefined {
   if (zonesOf(config).includes('half')) return undefined;
-  const [field, range, fullCm] =
-    config.scorerType === 'side'
-      ? (['sideWidthPct', WIDTH_RANGE, TABLE_WIDTH_CM] as const)
-      : (['rearDepthPct', DEPTH_RANGE, HALF_DEPTH_CM] as const);
+  const field = SCORERS[config.scorerType].sizeField;
+  const { range, fullCm } = SIZES[field];
   return { field, range, pct: config[field], cm: Math.round((config[field] * fullCm) / 100) };
 }
