@@ -24,13 +24,22 @@ export function createDevice(): Device {
     keepAwake,
     sound: createSound(),
     network: createNetwork(),
-    clock: { now: () => new Date(), monotonic: () => performance.now() },
+    clock: {
+      now: () => new Date(),
+      monotonic: () => performance.now(),
+      sleep: (ms) => new Promise((wake) => setTimeout(wake, ms)),
+    },
     activity: {
       // iOS passes through "inactive", where the pupil can no longer tap.
-      onChange: (listener) =>
-        AppState.addEventListener('change', (state) => listener(state === 'active')),
+      onChange(listener) {
+        const changes = AppState.addEventListener('change', (state) =>
+          listener(state === 'active'),
+        );
+        return () => changes.remove();
+      },
     },
     languageCode: languageCode(),
     randomBytes: (count) => getRandomBytes(count),
+    log: (what, cause) => console.info(`Rebond: ${what}`, cause),
   };
 }

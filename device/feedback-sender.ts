@@ -1,7 +1,6 @@
 import { FeedbackRefused, type FeedbackSender } from '@/services/ports';
 
 const TIMEOUT_MS = 10_000;
-const MAX_REASON_LENGTH = 200;
 const SECURE_OR_LOOPBACK = /^(https:\/\/.|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/;
 
 /** None without a usable address: phones refuse plain HTTP, and anyone could read it. */
@@ -22,12 +21,8 @@ export function createFeedbackSender(baseURL = ''): FeedbackSender | undefined {
         );
         return 'sent';
       } catch (error) {
-        const answer = isAxiosError<{ message?: string } | null>(error)
-          ? error.response
-          : undefined;
-        if (!answer || answer.status < 400 || answer.status >= 500) throw error;
-        const reason = `${answer.status} ${answer.data?.message ?? answer.statusText ?? ''}`;
-        throw new FeedbackRefused(reason.trim().slice(0, MAX_REASON_LENGTH));
+        const status = (isAxiosError(error) && error.response?.status) || 0;
+        throw status >= 400 && status < 500 ? new FeedbackRefused(status) : error;
       } finally {
         clearTimeout(timer);
       }

@@ -10,4 +10,5 @@ function pulse(style: ImpactFeedbackStyle): void {
 export const haptics: Haptics = {
   ball: () => pulse(ImpactFeedbackStyle.Light),
   undo: () => pulse(ImpactFeedbackStyle.Heavy),
+  tab: () => pulse(ImpactFeedbackStyle.Soft),
 };

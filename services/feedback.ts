@@ -1,22 +1,27 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { withoutOldestSent, type FeedbackMessage } from '@/rules/feedback';
 
-import { mergeById, newId } from './ids';
+import { newId } from './ids';
 import { FeedbackRefused, type Device, type FeedbackSender } from './ports';
-import { feedbackSchema } from './storage/schemas/records';
+import { plainCodec } from './storage/codecs/codec';
+import { openCollection } from './storage/collection';
+import * as format from './storage/formats/format-2';
 import type { Storage } from './storage/storage';
-import { openStoredValue } from './storage/stored-value';
 
 export interface FeedbackService {
   /** Oldest first. */
   state: StoreApi<readonly FeedbackMessage[]>;
+  /** Tells why a message is still queued. */
+  delivery: StoreApi<{ online: boolean; sending: boolean }>;
   canSend: boolean;
   submit(text: string): void;
-  tryAgain(id: string): void;
+  /** Queues the message again if it was refused, and tries at once. */
+  sendNow(id: string): void;
+  remove(id: string): void;
 }
 
-type Outcome = Pick<FeedbackMessage, 'status' | 'error'>;
+type Outcome = Pick<FeedbackMessage, 'status' | 'refusedWith'>;
 
 async function deliver(
   sender: FeedbackSender,
@@ -26,32 +31,28 @@ async function deliver(
     return { status: await sender.send({ id, text, createdAt }) };
   } catch (error) {
     return error instanceof FeedbackRefused
-      ? { status: 'failed', error: error.message }
+      ? { status: 'failed', refusedWith: error.status }
       : { status: 'queued' };
   }
 }
 
-export async function openFeedback(storage: Storage, device: Device): Promise<FeedbackService> {
+export function openFeedback(storage: Storage, device: Device): FeedbackService {
   const sender = device.feedbackSender;
-  const { state, set, ensureStored } = await openStoredValue<readonly FeedbackMessage[]>(storage, {
-    collection: 'feedback',
-    schema: feedbackSchema,
-    initial: [],
-    merge: mergeById,
-  });
+  const codec = plainCodec<FeedbackMessage>(format.feedbackMessage);
+  const messages = openCollection(storage, { name: 'feedback', codec });
+  const all = messages.state.getState;
+  const delivery = createStore(() => ({ online: true, sending: false }));
   let lastRound = Promise.resolve();
 
-  function mark(id: string, { status, error }: Outcome): void {
-    void set(
-      state
-        .getState()
-        .map((message) => (message.id === id ? { ...message, status, error } : message)),
-    );
+  function mark(id: string, { status, refusedWith }: Outcome): void {
+    void messages.set(all().map((one) => (one.id === id ? { ...one, status, refusedWith } : one)));
   }
 
   async function sendQueued(): Promise<void> {
-    const next = state.getState().find(({ status }) => status === 'queued');
-    if (!sender || !next || !(await ensureStored())) return;
+    const next = all().find(({ status }) => status === 'queued');
+    if (!sender || !next) return;
+    delivery.setState({ sending: true });
+    if (!(await messages.ensureStored())) return;
     const outcome = await deliver(sender, next);
     if (outcome.status === 'queued') return;
     mark(next.id, outcome);
@@ -60,31 +61,31 @@ export async function openFeedback(storage: Storage, device: Device): Promise<Fe
 
   // Rounds take turns, so that triggers which overlap send nothing twice.
   function startRound(): void {
-    lastRound = lastRound.then(sendQueued);
+    lastRound = lastRound.then(sendQueued).then(() => delivery.setState({ sending: false }));
   }
 
   startRound();
   device.activity.onChange((inForeground) => inForeground && startRound());
-  device.network.onChange((connected) => connected && startRound());
-  storage.queue.failing.subscribe((failing) => !failing && startRound());
+  device.network.onChange((online) => {
+    delivery.setState({ online });
+    if (online) startRound();
+  });
+  storage.queue.failure.subscribe((failure) => !failure && startRound());
 
   return {
-    state,
+    state: messages.state,
+    delivery,
     canSend: sender !== undefined,
     submit(text) {
       const createdAt = device.clock.now().toISOString();
-      const message: FeedbackMessage = {
-        id: newId(device),
-        text: text.trim(),
-        createdAt,
-        status: 'queued',
-      };
-      void set([...withoutOldestSent(state.getState()), message]);
+      const message = { id: newId(device), text: text.trim(), createdAt };
+      void messages.set([...withoutOldestSent(all()), { ...message, status: 'queued' }]);
       startRound();
     },
-    tryAgain(id) {
+    sendNow(id) {
       mark(id, { status: 'queued' });
       startRound();
     },
+    remove: (id) => void messages.removeWhere((message) => message.id === id),
   };
 }

@@ -1,157 +1,157 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { pressKind, recordTap, undo } from '@/rules/recording';
+import * as bouts from '@/rules/bout';
+import type { Bout, Side } from '@/rules/bout';
+import { classOf } from '@/rules/class-names';
+import type { Lineup } from '@/rules/lineup';
+import { backdate, pressKind, recordTap, undo } from '@/rules/recording';
 import type { ImpactKind } from '@/rules/scorers';
-import {
-  advance,
-  elapsedSeconds,
-  end,
-  pause,
-  ranOutOfTime,
-  resume,
-  start,
-  type OpenSession,
-  type SessionPlan,
-} from '@/rules/session';
+import type { Conditions } from '@/rules/session';
 import type { Point } from '@/rules/table';
 
+import { runBoutClock } from './bout-clock';
+import type { ClassService } from './classes';
 import { newId } from './ids';
+import type { PlayerService } from './players';
 import type { Device } from './ports';
 import type { SessionService } from './sessions';
 import type { SettingsService } from './settings';
-import { encodeOpenSession, openSessionSchema } from './storage/schemas/open-session';
+import { boutCodec } from './storage/codecs/bouts';
+import { openCollection } from './storage/collection';
 import type { Storage } from './storage/storage';
-import { openStoredValue } from './storage/stored-value';
+import type { Writer } from './storage/write-queue';
 
-const CLOCK_STORED_EVERY_SEC = 3;
-
-/** The one open session, from Start until it is saved or discarded. */
-export interface LiveService {
-  state: StoreApi<OpenSession | undefined>;
-  /** Does nothing while a session is open. */
-  start(plan: SessionPlan): void;
-  tap(point: Point): void;
+/** The moves that change the log of balls. */
+export interface Recorder {
+  tap(point: Point, hitter: number): void;
   press(kind: ImpactKind): void;
   undo(): void;
+}
+
+/** The one open bout, from Start until it is saved or discarded. */
+export interface LiveService {
+  state: StoreApi<Bout | undefined>;
+  /** Takes a lineup for each scored player. Does nothing while a bout is open. */
+  start(conditions: Conditions, lineups: readonly Lineup[]): void;
+  /** Taken as a finger lands. Its moves come before any ball recorded while that finger is down. */
+  recorder(): Recorder;
   pause(): void;
   resume(): void;
   end(): void;
-  reassign(playerId: string): void;
-  forgetOpponent(): void;
-  /** The session stays open until it is wholly stored. */
+  swapEnds(): void;
+  reassign(side: number, playerId: string): void;
+  /** The bout stays open until it is wholly stored. */
   save(): Promise<boolean>;
   discard(): void;
-  /** For a task of the write queue. */
-  writeWithout(unwanted: (session: OpenSession) => boolean): Promise<void>;
-  flush(): Promise<void>;
+  /** A side for which `change` gives nothing is removed, with its balls. */
+  changeSides(writer: Writer, change: (side: Side) => Side | undefined): Promise<void>;
+  dropSetAside(): void;
 }
 
-type Move = (session: OpenSession, now: number) => OpenSession;
+interface Entities {
+  players: PlayerService;
+  classes: ClassService;
+  sessions: SessionService;
+  settings: SettingsService;
+}
 
 export async function openLive(
   storage: Storage,
   device: Device,
-  { sessions, settings }: { sessions: SessionService; settings: SettingsService },
+  { players, classes, sessions, settings }: Entities,
 ): Promise<LiveService> {
-  const { clock, haptics, keepAwake, sound } = device;
-  const { state, set, flush, removeWaiting } = await openStoredValue<OpenSession | undefined>(
-    storage,
-    {
-      collection: 'open',
-      schema: openSessionSchema,
-      initial: undefined,
-      encode: (session) => session && encodeOpenSession(session),
-    },
-  );
-  let nextTick: ReturnType<typeof setTimeout> | undefined;
+  const { clock, haptics } = device;
+  // It holds a second bout only if an unreadable one reads again. That one waits its turn.
+  const open = openCollection(storage, { name: 'open', codec: boutCodec });
+  const state = createStore<Bout | undefined>(() => open.state.getState().at(-1));
+  open.state.subscribe((all) => state.setState(all.at(-1), true));
 
-  function play(move: Move, onAccepted?: () => void): void {
+  function play(move: (bout: Bout, now: number) => Bout, onAccepted?: () => void): void {
     const before = state.getState();
     if (!before) return;
     const now = clock.monotonic();
-    const timed = advance(before, now);
+    const timed = bouts.advance(before, now);
     const after = move(timed, now);
-    if (after !== before) void set(after);
+    if (after !== before) void open.put([after]);
     if (after !== timed) onAccepted?.();
   }
 
-  function tick(): void {
-    nextTick = undefined;
-    const before = state.getState();
-    if (before?.state !== 'running') return;
-    const session = advance(before, clock.monotonic());
-    const due =
-      session.state === 'finished' || elapsedSeconds(session) % CLOCK_STORED_EVERY_SEC === 0;
-    if (due) void set(session);
-    else state.setState(session, true);
+  function recorder(): Recorder {
+    const ballCount = state.getState()?.balls.length ?? 0;
+    const record = (move: (bout: Bout) => Bout, pulse = haptics.ball): void =>
+      play((bout) => backdate(bout, ballCount, move), pulse);
+    return {
+      tap: (point, hitter) => record((bout) => recordTap(bout, point, hitter)),
+      press: (kind) => record((bout) => pressKind(bout, kind)),
+      undo: () => record(undo, haptics.undo),
+    };
   }
 
-  async function writeSaved(id: string): Promise<void> {
-    const session = state.getState();
-    if (session?.id !== id) return;
-    await sessions.writeNew(session);
-    if (state.getState()?.id === id) void set(undefined);
+  function start(conditions: Conditions, lineups: readonly Lineup[]): void {
+    const player = lineups[0] && players.find(lineups[0].playerId);
+    if (state.getState() || !player) return;
+    const sides = lineups.map((lineup) => ({ ...lineup, sessionId: newId(device) }));
+    const started = {
+      ...conditions,
+      sides,
+      id: newId(device),
+      startedAt: clock.now().toISOString(),
+    };
+    void open.put([bouts.start(started, clock.monotonic())]);
+    classes.adoptDrill(classOf(player), conditions.scorerType);
+  }
+
+  const close = (id: string | undefined): void => void open.removeWhere((bout) => bout.id === id);
+
+  async function save(): Promise<boolean> {
+    const asked = state.getState();
+    if (asked?.state !== 'finished') return false;
+    return storage.queue.run('close', async (writer) => {
+      const bout = state.getState();
+      if (bout?.id !== asked.id) return sessions.sweep(writer);
+      await sessions.add(writer, bout);
+      close(bout.id);
+    });
   }
 
   function discard(): void {
-    void set(undefined);
+    close(state.getState()?.id);
     // Takes the place of a Save that failed.
     void storage.queue.run('close', sessions.sweep);
   }
 
-  async function writeWithout(unwanted: (session: OpenSession) => boolean): Promise<void> {
-    await removeWaiting((waiting) => !!waiting && unwanted(waiting));
-    const session = state.getState();
-    if (session && unwanted(session)) discard();
-    if (!state.getState()) await flush();
+  function changeSides(writer: Writer, change: (side: Side) => Side | undefined): Promise<void> {
+    const changed = open.state.getState().map((bout) =>
+      bouts.withSides(
+        bout,
+        bout.sides.flatMap((side) => change(side) ?? []),
+      ),
+    );
+    void open.set(changed.filter(({ sides }) => sides.length > 0));
+    return open.flush(writer);
   }
 
-  // A kill in the middle of Save leaves the session both saved and open.
-  const restoredId = state.getState()?.id;
-  if (restoredId) await sessions.load();
-  if (sessions.state.getState().some(({ id }) => id === restoredId)) void set(undefined);
+  // A kill in the middle of Save leaves a bout both saved and open.
+  for (const { id, sides } of open.state.getState()) {
+    await sessions.load();
+    if (sessions.state.getState().some((saved) => saved.id === sides[0]?.sessionId)) close(id);
+  }
 
-  state.subscribe((session, previous) => {
-    const running = session?.state === 'running';
-    const wasRunning = previous?.state === 'running';
-    if (running) {
-      nextTick ??= setTimeout(tick, Math.ceil(1000 - (session.elapsedMs % 1000)));
-    } else {
-      clearTimeout(nextTick);
-      nextTick = undefined;
-    }
-    if (running !== wasRunning) keepAwake.set(running);
-    if (!settings.state.getState().soundOn) return;
-    if (running && !wasRunning) sound.prepare();
-    if (wasRunning && session && ranOutOfTime(session)) sound.beep();
-  });
-
-  device.activity.onChange((inForeground) => {
-    if (!inForeground) play(pause);
-  });
+  runBoutClock(device, settings, { state, store: (bout) => void open.put([bout]) });
+  device.activity.onChange((inForeground) => !inForeground && play(bouts.pause));
 
   return {
     state,
-    flush,
+    start,
+    recorder,
+    pause: () => play(bouts.pause),
+    resume: () => play(bouts.resume),
+    end: () => play(bouts.end),
+    swapEnds: () => play(bouts.swapEnds),
+    reassign: (side, playerId) => play((bout) => bouts.reassign(bout, side, playerId)),
+    save,
     discard,
-    writeWithout,
-    start(plan) {
-      if (state.getState()) return;
-      const started = { ...plan, id: newId(device), startedAt: clock.now().toISOString() };
-      void set(start(started, clock.monotonic()));
-    },
-    tap: (point) => play((session) => recordTap(session, point), haptics.ball),
-    press: (kind) => play((session) => pressKind(session, kind), haptics.ball),
-    undo: () => play(undo, haptics.undo),
-    pause: () => play(pause),
-    resume: () => play(resume),
-    end: () => play(end),
-    reassign: (playerId) => play((session) => ({ ...session, playerId })),
-    forgetOpponent: () => play((session) => ({ ...session, opponentLabel: undefined })),
-    async save() {
-      const session = state.getState();
-      if (session?.state !== 'finished') return false;
-      return storage.queue.run('close', () => writeSaved(session.id));
-    },
+    changeSides,
+    dropSetAside: open.dropSetAside,
   };
 }

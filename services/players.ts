@@ -1,73 +1,67 @@
-import type { StoreApi } from 'zustand/vanilla';
-
-import {
-  classNames,
-  matchClass,
-  MAX_PLAYERS,
-  type Player,
-  type PlayerDraft,
-} from '@/rules/players';
+import { classNames, classOf, matchClass } from '@/rules/class-names';
+import type { Player, PlayerDraft } from '@/rules/players';
 import { tidy } from '@/rules/text';
 
-import { mergeById, newId } from './ids';
+import { newId } from './ids';
 import type { Device } from './ports';
-import { playersSchema } from './storage/schemas/records';
+import type { SettingsService } from './settings';
+import { plainCodec } from './storage/codecs/codec';
+import { openCollection, type Collection } from './storage/collection';
+import * as format from './storage/formats/format-2';
 import type { Storage } from './storage/storage';
-import { openStoredValue } from './storage/stored-value';
 
-export interface PlayerService {
-  /** Deleted players included. */
-  state: StoreApi<readonly Player[]>;
-  hasRoomFor(count: number): boolean;
-  add(drafts: readonly PlayerDraft[]): Player[];
+/** A new player, or a known one to restore or put in a class. */
+type Enrolment = PlayerDraft & { known?: Player };
+
+/** Its state holds the deleted players too. */
+export interface PlayerService extends Collection<Player> {
+  find(id: string): Player | undefined;
+  /** Brings the first one's class into view. */
+  add(enrolments: readonly Enrolment[]): Player[];
   edit(id: string, draft: PlayerDraft): void;
   /** The record stays, so that past sessions keep their name. */
   markDeleted(id: string): void;
-  renameClass(from: string, to: string): void;
-  forget(ids: ReadonlySet<string>): void;
-  flush(): Promise<void>;
+  restore(id: string): void;
 }
 
-function tidyDraft({ name, className = '' }: PlayerDraft, known: readonly string[]): PlayerDraft {
-  return { name: tidy(name), className: matchClass(className, known) };
+function tidyDraft(draft: PlayerDraft, classes: readonly string[]): PlayerDraft {
+  return { name: tidy(draft.name), className: matchClass(classOf(draft), classes) };
 }
 
-export async function openPlayers(storage: Storage, device: Device): Promise<PlayerService> {
-  const { state, set, flush } = await openStoredValue<readonly Player[]>(storage, {
-    collection: 'players',
-    schema: playersSchema,
-    initial: [],
-    merge: mergeById,
-  });
+export function openPlayers(
+  storage: Storage,
+  device: Device,
+  settings: SettingsService,
+): PlayerService {
+  const codec = plainCodec<Player>(format.player);
+  const players = openCollection(storage, { name: 'players', codec });
+  const all = players.state.getState;
+  const find = (id: string): Player | undefined => all().find((player) => player.id === id);
 
-  function change(applies: (player: Player) => boolean, changes: Partial<Player>): void {
-    void set(
-      state.getState().map((player) => (applies(player) ? { ...player, ...changes } : player)),
-    );
+  function change(id: string, changes: Partial<Player>): void {
+    const player = find(id);
+    if (player) void players.put([{ ...player, ...changes }]);
   }
 
   return {
-    state,
-    flush,
-    hasRoomFor: (count) => state.getState().length + count <= MAX_PLAYERS,
-    add(drafts) {
-      const known = classNames(state.getState());
+    ...players,
+    find,
+    add(enrolments) {
+      const classes = classNames(all());
       const createdAt = device.clock.now().toISOString();
-      const added = drafts.map((draft) => ({
-        id: newId(device),
-        ...tidyDraft(draft, known),
-        createdAt,
-        deleted: false,
-      }));
-      void set([...state.getState(), ...added]);
+      const added = enrolments.map(({ known, ...draft }) => {
+        const { name, className } = tidyDraft(draft, classes);
+        return { ...(known ?? { id: newId(device), name, createdAt }), className, deleted: false };
+      });
+      void players.put(added);
+      if (added[0]) settings.change({ classInView: classOf(added[0]) });
       return added;
     },
     edit(id, draft) {
-      const others = state.getState().filter((player) => player.id !== id);
-      change((player) => player.id === id, tidyDraft(draft, classNames(others)));
+      const others = all().filter((player) => player.id !== id);
+      change(id, tidyDraft(draft, classNames(others)));
     },
-    markDeleted: (id) => change((player) => player.id === id, { deleted: true }),
-    renameClass: (from, to) => change((player) => player.className === from, { className: to }),
-    forget: (ids) => void set(state.getState().filter(({ id }) => !ids.has(id))),
+    markDeleted: (id) => change(id, { deleted: true }),
+    restore: (id) => change(id, { deleted: false }),
   };
 }

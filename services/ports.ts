@@ -15,6 +15,7 @@ export interface Clock {
   now(): Date;
   /** Milliseconds that only ever move forward. */
   monotonic(): number;
+  sleep(ms: number): Promise<void>;
 }
 
 export interface Sound {
@@ -26,6 +27,7 @@ export interface Sound {
 export interface Haptics {
   ball(): void;
   undo(): void;
+  tab(): void;
 }
 
 export interface KeepAwake {
@@ -37,7 +39,8 @@ export interface Network {
 }
 
 export interface AppActivity {
-  onChange(listener: (inForeground: boolean) => void): void;
+  /** Gives a way to stop listening. */
+  onChange(listener: (inForeground: boolean) => void): () => void;
 }
 
 export interface OutgoingFeedback {
@@ -47,7 +50,11 @@ export interface OutgoingFeedback {
 }
 
 /** The endpoint said no, and would say so again. */
-export class FeedbackRefused extends Error {}
+export class FeedbackRefused extends Error {
+  constructor(readonly status: number) {
+    super(`The endpoint refused the message with status ${status}`);
+  }
+}
 
 export interface FeedbackSender {
   /** Throws `FeedbackRefused`, or any other error when a later try may work. */
@@ -66,6 +73,8 @@ export interface Device {
   activity: AppActivity;
   languageCode: string | null;
   randomBytes(count: number): Uint8Array;
+  /** Records a failure with its cause, on the device only. */
+  log(what: string, cause: unknown): void;
   /** Absent in a build with no endpoint address. */
   feedbackSender?: FeedbackSender;
 }

@@ -1,56 +1,47 @@
+import { openClasses, type ClassService } from './classes';
+import { openErasure, type ErasureService } from './erasure';
 import { openFeedback, type FeedbackService } from './feedback';
 import { openLive, type LiveService } from './live';
-import { openPin, type PinService } from './pin';
+import { openPin, type PinService } from './pin/pin';
 import { openPlayers, type PlayerService } from './players';
-import type { Clock, Device, Sound } from './ports';
-import { createSchoolYear, type SchoolYearService } from './school-year';
-import { createSavedSessions, type SessionService } from './sessions';
+import type { Device } from './ports';
+import { renameClass } from './rename-class';
+import { createSessions, type SessionService } from './sessions';
 import { openSettings, type SettingsService } from './settings';
-import { openSetups, type SetupService } from './setups';
 import { openStorage, type Storage } from './storage/storage';
-import { openZones, type ZoneService } from './zones';
 
 export interface Services {
-  storage: Pick<Storage, 'queue' | 'unreadable'>;
-  players: PlayerService;
-  zones: ZoneService;
-  setups: SetupService;
+  device: Pick<Device, 'activity' | 'clock' | 'haptics' | 'log' | 'sound'>;
+  storage: Pick<Storage, 'queue' | 'damage'>;
   settings: SettingsService;
-  pin: PinService;
-  feedback: FeedbackService;
+  players: PlayerService;
+  classes: ClassService;
   sessions: SessionService;
   live: LiveService;
-  schoolYear: SchoolYearService;
-  sound: Sound;
-  clock: Clock;
+  erasure: ErasureService;
+  pin: PinService;
+  feedback: FeedbackService;
+  renameClass(from: string, to: string): Promise<void>;
 }
 
 /** Reads what is stored and builds each service once. */
 export async function openServices(device: Device): Promise<Services> {
-  const storage = await openStorage(device.store);
-  const [players, zones, setups, settings, pin, feedback] = await Promise.all([
-    openPlayers(storage, device),
-    openZones(storage, device.clock),
-    openSetups(storage),
-    openSettings(storage, device),
-    openPin(storage, device),
-    openFeedback(storage, device),
-  ]);
-  const sessions = createSavedSessions(storage, players);
-  const live = await openLive(storage, device, { sessions, settings });
-  const schoolYear = createSchoolYear(storage, { players, sessions, live, setups });
+  const storage = await openStorage(device);
+  // An upgrade is stored in this order: what it made comes before what it was made from.
+  const settings = openSettings(storage, device);
+  const classes = openClasses(storage, device.clock, settings);
+  const players = openPlayers(storage, device, settings);
+  const sessions = createSessions(storage, players);
+  const entities = { settings, classes, players, sessions };
+  const live = await openLive(storage, device, entities);
   return {
+    ...entities,
+    device,
     storage,
-    players,
-    zones,
-    setups,
-    settings,
-    pin,
-    feedback,
-    sessions,
     live,
-    schoolYear,
-    sound: device.sound,
-    clock: device.clock,
+    erasure: await openErasure(storage, { ...entities, live }),
+    pin: await openPin(storage, device),
+    feedback: openFeedback(storage, device),
+    renameClass: (from, to) => renameClass(entities, from, to),
   };
 }

@@ -1,22 +1,28 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { NO_CLASS } from '@/rules/class-names';
 import { languageFor, type Language } from '@/rules/language';
-import type { Thresholds } from '@/rules/mastery';
+import type { Thresholds } from '@/rules/levels';
 import type { ScorerType } from '@/rules/scorers';
 import type { QuarterTurns } from '@/rules/table';
 
 import type { Device } from './ports';
-import { settingsSchema } from './storage/schemas/records';
+import { plainCodec } from './storage/codecs/codec';
+import { openCollection } from './storage/collection';
+import * as format from './storage/formats/format-2';
 import type { Storage } from './storage/storage';
-import { openStoredValue } from './storage/stored-value';
 
-export interface Settings {
+type DefaultThresholds = { [Scorer in ScorerType as `thresholds.${Scorer}`]?: Thresholds | null };
+
+export interface Settings extends DefaultThresholds {
   language: Language;
   soundOn: boolean;
   tableTurns: QuarterTurns;
-  thresholds: Partial<Record<ScorerType, Thresholds>>;
-  /** The suggestion to set a PIN falls due with the first pasted class. */
-  pinHint: 'notYet' | 'due' | 'dismissed';
+  classInView: string;
+  bothPlayers: boolean;
+  checklistHidden: boolean;
+  /** The keys of the damaged values whose alert has been dismissed. */
+  damageSeen: readonly string[];
 }
 
 export interface SettingsService {
@@ -24,22 +30,28 @@ export interface SettingsService {
   change(changes: Partial<Settings>): void;
 }
 
-export async function openSettings(storage: Storage, device: Device): Promise<SettingsService> {
-  const { state, set } = await openStoredValue<Settings>(storage, {
-    collection: 'settings',
-    schema: settingsSchema,
-    initial: {
-      language: languageFor(device.languageCode),
-      soundOn: true,
-      tableTurns: 0,
-      thresholds: {},
-      pinHint: 'notYet',
-    },
-    merge: (older, newer) => ({
-      ...newer,
-      thresholds: { ...older.thresholds, ...newer.thresholds },
-    }),
-  });
+/** A record for each setting that was ever changed, so that a default never replaces a choice. */
+export function openSettings(storage: Storage, device: Device): SettingsService {
+  const codec = plainCodec<{ id: string; value: unknown }>(format.setting);
+  const chosen = openCollection(storage, { name: 'settings', codec });
 
-  return { state, change: (changes) => void set({ ...state.getState(), ...changes }) };
+  const read = (): Settings => ({
+    language: languageFor(device.languageCode),
+    soundOn: true,
+    tableTurns: 0,
+    classInView: NO_CLASS,
+    bothPlayers: false,
+    checklistHidden: false,
+    damageSeen: [],
+    ...Object.fromEntries(chosen.state.getState().map(({ id, value }) => [id, value])),
+  });
+  const state = createStore(read);
+  chosen.state.subscribe(() => state.setState(read()));
+
+  return {
+    state,
+    change(changes) {
+      void chosen.put(Object.entries(changes).map(([id, value]) => ({ id, value })));
+    },
+  };
 }

@@ -1,11 +1,11 @@
+import { advance, end, type Bout } from '@/rules/bout';
 import { pressKind, recordTap } from '@/rules/recording';
 import type { ImpactKind, ScorerType } from '@/rules/scorers';
-import { advance, end, type OpenSession } from '@/rules/session';
 import type { Point } from '@/rules/table';
 
 import { around, type Random } from './random';
 
-interface Bout {
+interface Play {
   /** From 0, a beginner, to 1. */
   skill: number;
   balls: number;
@@ -27,18 +27,14 @@ function outcome(scorer: ScorerType, skill: number, draw: number): ImpactKind | 
   return draw < 0.15 * skill ? 'winner' : 'point';
 }
 
-/** Plays a session that has just started to its end, through the real rules. */
-export function playBout(
-  started: OpenSession,
-  { skill, balls, seconds }: Bout,
-  random: Random,
-): OpenSession {
-  let session = started;
+/** Plays a bout that has just started to its end, through the real rules. Sides hit in turn. */
+export function playBout(started: Bout, { skill, balls, seconds }: Play, random: Random): Bout {
+  let bout = started;
   for (let ball = 0; ball < balls; ball++) {
-    session = advance(session, (1000 * seconds * ball) / balls);
-    session = recordTap(session, aim(session.scorerType, skill, random));
-    const kind = outcome(session.scorerType, skill, random());
-    if (kind) session = pressKind(session, kind);
+    bout = advance(bout, (1000 * seconds * ball) / balls);
+    bout = recordTap(bout, aim(bout.scorerType, skill, random), ball % bout.sides.length);
+    const kind = outcome(bout.scorerType, skill, random());
+    if (kind) bout = pressKind(bout, kind);
   }
-  return end(advance(session, 1000 * seconds));
+  return end(advance(bout, 1000 * seconds));
 }

@@ -3,11 +3,26 @@ const IMPACTS_PREFIX = `${PREFIX}impacts:`;
 
 export const FORMAT_KEY = `${PREFIX}format`;
 
-export type Collection =
-  'players' | 'zones' | 'setups' | 'settings' | 'pin' | 'feedback' | 'open' | 'sessions';
+export const COLLECTIONS = [
+  'players',
+  'classes',
+  'zones',
+  'setups',
+  'settings',
+  'pin',
+  'feedback',
+  'erased',
+  'open',
+  'sessions',
+] as const;
+export type CollectionName = (typeof COLLECTIONS)[number];
+
+/** The pupils' work, as against what a teacher can set anew. */
+export const isIrreplaceable = (collection: CollectionName): boolean =>
+  collection === 'players' || collection === 'open' || collection === 'sessions';
 
 /** A collection is kept in numbered parts: pages for sessions, normally just part 0 otherwise. */
-export const partKey = (collection: Collection, part: number): string =>
+export const partKey = (collection: CollectionName, part: number): string =>
   `${PREFIX}${collection}:${part}`;
 
 export const impactsKey = (sessionId: string): string => IMPACTS_PREFIX + sessionId;
@@ -15,11 +30,20 @@ export const impactsKey = (sessionId: string): string => IMPACTS_PREFIX + sessio
 const suffixes = (keys: readonly string[], prefix: string): string[] =>
   keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 
-export const partsAmong = (keys: readonly string[], collection: Collection): number[] =>
-  suffixes(keys, `${PREFIX}${collection}:`)
-    .map(Number)
-    .filter(Number.isInteger)
-    .sort((a, b) => a - b);
+interface KeyIndex {
+  partsOf(collection: CollectionName): number[];
+  /** The ids of the sessions whose balls are stored. */
+  impactOwners(): string[];
+}
 
-export const impactOwnersAmong = (keys: readonly string[]): string[] =>
-  suffixes(keys, IMPACTS_PREFIX);
+export function indexKeys(keys: readonly string[]): KeyIndex {
+  const partKeys = keys.filter((key) => !key.startsWith(IMPACTS_PREFIX));
+  return {
+    partsOf: (collection) =>
+      suffixes(partKeys, `${PREFIX}${collection}:`)
+        .map(Number)
+        .filter(Number.isInteger)
+        .sort((a, b) => a - b),
+    impactOwners: () => suffixes(keys, IMPACTS_PREFIX),
+  };
+}

@@ -1,83 +1,102 @@
-import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStore } from '@/services/ports';
+import type { Device } from '@/services/ports';
 
-import { FORMAT_KEY, partKey, partsAmong, type Collection } from './keys';
+import type { Part } from './formats/part';
+import { FORMAT_VERSION, upgradeParts, versionOf } from './formats/upgrades';
+import { COLLECTIONS, FORMAT_KEY, indexKeys, partKey, type CollectionName } from './keys';
 import { createWriteQueue, type WriteQueue } from './write-queue';
 
-const FORMAT_VERSION = 1;
-const formatSchema = v.object({ version: v.pipe(v.number(), v.minValue(1)) });
-
-export type Schema<T> = v.GenericSchema<unknown, T>;
+const READ_RETRY_WAITS_MS = [50, 250];
 
 export class NewerFormatError extends Error {}
 
-export interface Unreadable {
+/** A stored value that could not be read, in whole or in part. */
+export interface Damage {
   key: string;
-  holds: Collection | 'format';
+  collection: CollectionName;
+  extent: 'value' | 'records';
+  /** It held something that has been set anew since. */
+  replaced: boolean;
 }
 
-interface Parts<T> {
-  readable: { part: number; value: T }[];
-  /** The first number past every stored part, readable or not. */
-  nextPart: number;
+export interface FetchedPart extends Part {
+  /** The store does not yet hold it in the present format. */
+  upgraded: boolean;
 }
 
 export interface Storage {
   queue: WriteQueue;
-  keysAtLaunch: readonly string[];
-  /** What could not be read at launch. Nothing is ever written over it. */
-  unreadable: StoreApi<readonly Unreadable[]>;
-  /** Rejects when the value is missing or damaged. */
-  read<T>(key: string, schema: Schema<T>): Promise<T>;
-  readParts<T>(collection: Collection, schema: Schema<T>): Promise<Parts<T>>;
-  /** For tasks of the queue only. `undefined` removes the key. */
-  write(key: string, value: unknown): Promise<void>;
+  damage: StoreApi<readonly Damage[]>;
+  reportDamage(damage: Damage): void;
+  /** Every collection's parts, but for the saved sessions, which can take years of room. */
+  partsAtLaunch: readonly FetchedPart[];
+  fetchSessionPages(): Promise<FetchedPart[]>;
+  impactOwnersAtLaunch(): string[];
+  /** The parsed value, or nothing if it is missing, damaged or out of reach. */
+  fetch(key: string): Promise<unknown>;
 }
 
-export async function openStorage(store: KeyValueStore): Promise<Storage> {
-  const keysAtLaunch = await store.keys();
-  const queue = createWriteQueue();
-  const unreadable = createStore<readonly Unreadable[]>(() => []);
+export async function openStorage(device: Device): Promise<Storage> {
+  const { store, clock, log } = device;
 
-  async function read<T>(key: string, schema: Schema<T>): Promise<T> {
-    return v.parse(schema, JSON.parse((await store.get(key)) ?? ''), { abortEarly: true });
+  async function withRetries<T>(read: () => Promise<T>): Promise<T> {
+    for (const waitMs of READ_RETRY_WAITS_MS) {
+      try {
+        return await read();
+      } catch {
+        await clock.sleep(waitMs);
+      }
+    }
+    return read();
   }
 
-  function write(key: string, value: unknown): Promise<void> {
-    return value === undefined ? store.remove(key) : store.set(key, JSON.stringify(value));
-  }
-
-  async function readOrReport<T>(entry: Unreadable, schema: Schema<T>): Promise<T | undefined> {
+  async function fetch(key: string): Promise<unknown> {
     try {
-      return await read(entry.key, schema);
-    } catch {
-      unreadable.setState((entries) => [...entries, entry], true);
+      return await withRetries(async () => JSON.parse((await store.get(key)) ?? ''));
+    } catch (error) {
+      log(`Could not read "${key}"`, error);
       return undefined;
     }
   }
 
-  async function readParts<T>(collection: Collection, schema: Schema<T>): Promise<Parts<T>> {
-    const parts = partsAmong(keysAtLaunch, collection);
-    const outcomes = await Promise.all(
-      parts.map(async (part) => {
-        const value = await readOrReport(
-          { key: partKey(collection, part), holds: collection },
-          schema,
-        );
-        return value === undefined ? [] : [{ part, value }];
+  const keys = await withRetries(() => store.keys());
+  const index = indexKeys(keys);
+
+  async function fetchParts(collections: readonly CollectionName[]): Promise<FetchedPart[]> {
+    const fetching = collections.flatMap((collection) =>
+      index.partsOf(collection).map(async (number): Promise<Part> => {
+        return { collection, number, content: await fetch(partKey(collection, number)) };
       }),
     );
-    return { readable: outcomes.flat(), nextPart: (parts.at(-1) ?? -1) + 1 };
+    const stored = await Promise.all(fetching);
+    return upgradeParts(stored)
+      .map((part) => ({ ...part, upgraded: !stored.includes(part) }))
+      .sort((a, b) => a.number - b.number);
   }
 
-  if (keysAtLaunch.includes(FORMAT_KEY)) {
-    const format = await readOrReport({ key: FORMAT_KEY, holds: 'format' }, formatSchema);
-    if (format && format.version > FORMAT_VERSION) throw new NewerFormatError();
-  } else {
-    void queue.run('format', () => write(FORMAT_KEY, { version: FORMAT_VERSION }));
-  }
+  const [format, partsAtLaunch] = await Promise.all([
+    keys.includes(FORMAT_KEY) ? fetch(FORMAT_KEY) : undefined,
+    fetchParts(COLLECTIONS.filter((collection) => collection !== 'sessions')),
+  ]);
+  if (versionOf(format) > FORMAT_VERSION) throw new NewerFormatError();
 
-  return { queue, keysAtLaunch, unreadable, read, readParts, write };
+  const queue = createWriteQueue(device);
+  // The first write, so that an older app keeps out of whatever follows.
+  if (versionOf(format) < FORMAT_VERSION)
+    void queue.run('format', (writer) => writer.set(FORMAT_KEY, { version: FORMAT_VERSION }));
+
+  const damage = createStore<readonly Damage[]>(() => []);
+  return {
+    queue,
+    damage,
+    reportDamage(found) {
+      log('Damaged data was set aside', found);
+      damage.setState((known) => [...known, found], true);
+    },
+    partsAtLaunch,
+    fetchSessionPages: () => fetchParts(['sessions']),
+    impactOwnersAtLaunch: index.impactOwners,
+    fetch,
+  };
 }

@@ -1,24 +1,46 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-/** Writes in an order of which any prefix is valid. It must be safe to run again. */
-type Task = () => Promise<void>;
+import type { Device } from '@/services/ports';
+
+/** The only way to write. The queue hands it to its tasks, so nothing can write out of turn. */
+export interface Writer {
+  set(key: string, value: unknown): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+/** It leaves valid data after each of its writes, and is safe to run again. */
+type Task = (writer: Writer) => Promise<void>;
+
+/** Either the store refused a write, or the task's own code threw. */
+export type WriteFailure = { kind: 'store' } | { kind: 'bug'; error: unknown };
 
 export interface WriteQueue {
-  /** True while a task that failed has not since succeeded. */
-  failing: StoreApi<boolean>;
+  /** Set while a task that failed has not since succeeded. */
+  failure: StoreApi<WriteFailure | undefined>;
   /** Runs the task after all earlier ones, and tells whether it succeeded. */
   run(name: string, task: Task): Promise<boolean>;
   retry(): Promise<void>;
+}
+
+class StoreError extends Error {}
+
+function refuse(cause: unknown): never {
+  throw new StoreError('The store refused a write', { cause });
 }
 
 /**
  * A failed task steps aside until it is retried or another of its name replaces it. Were it to
  * hold up the queue, a full store could never be emptied.
  */
-export function createWriteQueue(): WriteQueue {
-  const failing = createStore<boolean>(() => false);
-  const failed = new Map<string, Task>();
+export function createWriteQueue({ store, log }: Pick<Device, 'store' | 'log'>): WriteQueue {
+  const failure = createStore<WriteFailure | undefined>(() => undefined);
+  const failed = new Map<string, { task: Task; why: WriteFailure }>();
   let last: Promise<unknown> = Promise.resolve();
+
+  const writer: Writer = {
+    set: (key, value) => store.set(key, JSON.stringify(value)).catch(refuse),
+    remove: (key) => store.remove(key).catch(refuse),
+  };
 
   function enqueue<T>(step: () => Promise<T>): Promise<T> {
     const outcome = last.then(step);
@@ -28,21 +50,24 @@ export function createWriteQueue(): WriteQueue {
 
   async function attempt(name: string, task: Task): Promise<boolean> {
     try {
-      await task();
+      await task(writer);
       failed.delete(name);
-    } catch {
-      failed.set(name, task);
+    } catch (error) {
+      if (!failed.has(name)) log(`Could not store "${name}"`, error);
+      const why: WriteFailure =
+        error instanceof StoreError ? { kind: 'store' } : { kind: 'bug', error };
+      failed.set(name, { task, why });
     }
-    failing.setState(failed.size > 0);
+    failure.setState([...failed.values()].at(-1)?.why, true);
     return !failed.has(name);
   }
 
   return {
-    failing,
+    failure,
     run: (name, task) => enqueue(() => attempt(name, task)),
     retry: () =>
       enqueue(async () => {
-        for (const [name, task] of [...failed]) await attempt(name, task);
+        for (const [name, { task }] of [...failed]) await attempt(name, task);
       }),
   };
 }

@@ -4,7 +4,7 @@ import { createStandInSender } from './feedback-sender';
 import { createMemoryStore } from './memory-store';
 
 interface Signal {
-  onChange(listener: (value: boolean) => void): void;
+  onChange(listener: (value: boolean) => void): () => void;
   emit(value: boolean): void;
 }
 
@@ -13,12 +13,16 @@ interface StandInDevice extends Device {
   activity: Signal;
   /** What a person holding the device, or the maker, would have noticed. */
   noticed: { beeps: number; pulses: string[]; awake: boolean; delivered: OutgoingFeedback[] };
+  logged: { what: string; cause: unknown }[];
 }
 
 function createSignal(): Signal {
-  const listeners: ((value: boolean) => void)[] = [];
+  const listeners = new Set<(value: boolean) => void>();
   return {
-    onChange: (listener) => listeners.push(listener),
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
     emit: (value) => listeners.forEach((listener) => listener(value)),
   };
 }
@@ -37,15 +41,26 @@ export function createStandInDevice(
 ): StandInDevice {
   const noticed: StandInDevice['noticed'] = { beeps: 0, pulses: [], awake: false, delivered: [] };
   const network = createSignal();
+  const logged: StandInDevice['logged'] = [];
   return {
     noticed,
+    logged,
+    log: (what, cause) => logged.push({ what, cause }),
     network,
     activity: createSignal(),
     store: createMemoryStore(),
     secrets: createMemoryStore(),
-    clock: { now: () => new Date(), monotonic: () => performance.now() },
+    clock: {
+      now: () => new Date(),
+      monotonic: () => performance.now(),
+      sleep: async () => undefined,
+    },
     sound: { prepare: () => undefined, beep: () => (noticed.beeps += 1) },
-    haptics: { ball: () => noticed.pulses.push('ball'), undo: () => noticed.pulses.push('undo') },
+    haptics: {
+      ball: () => noticed.pulses.push('ball'),
+      undo: () => noticed.pulses.push('undo'),
+      tab: () => noticed.pulses.push('tab'),
+    },
     keepAwake: { set: (awake) => (noticed.awake = awake) },
     languageCode: 'en',
     randomBytes: (count) => Uint8Array.from({ length: count }, nextByte),

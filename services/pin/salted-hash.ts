@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import type { Device } from './ports';
+import type { Device } from '@/services/ports';
 
 const withSalt = (salt: string, secret: string): string =>
   `${salt}:${bytesToHex(sha256(utf8ToBytes(salt + secret)))}`;
