@@ -51,6 +51,16 @@ export function proposePair(
   const boutsOf = (...pupils: string[]): number =>
     bouts.filter((bout) => pupils.every((pupil) => playsIn(bout, pupil))).length;
   const lastPlayed = (pupil: string): number => bouts.findLastIndex((bout) => playsIn(bout, pupil));
+  const timesOpposite = (pupil: string): number =>
+    turns.filter((turn) => opponentIdOf(turn) === pupil).length;
+
+  const fewestTurns = Math.min(...table.map((pupil) => turnsTaken(turns, pupil)));
+  const due = table.filter((pupil) => turnsTaken(turns, pupil) === fewestTurns);
+  // The last two of a round have no choice. At a table of six they would always be the same two.
+  function boutsOfPairLeftBy(...playing: string[]): number {
+    const left = due.filter((pupil) => !playing.includes(pupil));
+    return bothScored && left.length === 2 ? boutsOf(...left) : 0;
+  }
 
   const pairs = (playerId ? [playerId] : table).flatMap((player) =>
     table.filter((opponent) => opponent !== player).map((opponent) => ({ player, opponent })),
@@ -58,7 +68,9 @@ export function proposePair(
   const [next] = rankedBy(pairs, ({ player, opponent }) => [
     turnsTaken(turns, player) + (bothScored ? turnsTaken(turns, opponent) : 0),
     boutsOf(player, opponent),
+    boutsOfPairLeftBy(player, opponent),
     lastPlayed(player),
+    timesOpposite(opponent),
     lastPlayed(opponent),
   ]);
   return next && { playerId: next.player, opponent: pupilOpponent(next.opponent) };
