@@ -43,11 +43,13 @@ export function recordTap(bout: Bout, tapped: Point, hitter: number): Bout {
   return append(bout, { ...point, kind, hitter, named: false });
 }
 
-/** The latest ball. When a miss ends a rally of two, it is the ball that won the point. */
+/** The latest ball. When a miss ends a rally of two, it is the ball that won the point, if any. */
 export function ballToName(bout: Bout): LoggedBall | undefined {
   const latest = bout.balls.at(-1);
   const endsRally = latest && isMiss(latest.kind) && scoresBoth(bout) && hasLayers(bout.scorerType);
-  return endsRally ? bout.balls.findLast(({ hitter }) => hitter !== latest.hitter) : latest;
+  if (!endsRally) return latest;
+  const opposite = bout.balls.findLast(({ hitter }) => hitter !== latest.hitter);
+  return opposite && !isMiss(opposite.kind) ? opposite : undefined;
 }
 
 /** A smash was tapped and nobody has said how it ended. The question outlives the beep. */
