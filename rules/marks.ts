@@ -46,10 +46,9 @@ interface Marking extends MarkScope {
 
 function markOf(played: readonly Session[], { day, target, thresholds }: Marking): Mark {
   const isOnTarget = (session: Session): boolean => targetKey(session) === target;
-  const onTarget = played.filter(isOnTarget);
-  const sessions = day ? onTarget : onTarget.slice(-SESSIONS_POOLED);
-  const lastTooOld = onTarget.at(-sessions.length - 1);
-  const period = played.slice(played.findIndex((session) => session === lastTooOld) + 1);
+  const oldestPooled = day ? undefined : played.filter(isOnTarget).at(-SESSIONS_POOLED);
+  const period = oldestPooled ? played.slice(played.indexOf(oldestPooled)) : played;
+  const sessions = period.filter(isOnTarget);
   const balls = { hits: sum(sessions.map(hitCount)), total: sum(sessions.map(ballCount)) };
   return {
     ...balls,
