@@ -29,13 +29,21 @@ export const scoringKey = (scoring: Scoring): string =>
 /** Equal for sessions of one mode and length. */
 export const formatKey = ({ mode, limit }: Format): string => `${mode}-${lengthKey(limit)}`;
 
+function differIn(aspect: ScoringAspect, a: Scoring, b: Scoring): boolean {
+  const inPlay = IN_PLAY[aspect];
+  if (aspect !== 'coefficients') return inPlay(a) !== inPlay(b);
+  // A layer that only one of the two has is not a change of coefficient.
+  const layers = a.layers.filter((layer) => b.layers.includes(layer));
+  return inPlay({ ...a, layers }) !== inPlay({ ...b, layers });
+}
+
 /** What keeps two sessions of one scorer from being compared. */
 export function differences(a: Session, b: Session): Aspect[] {
   const aspects: Aspect[] = [];
   if (a.mode !== b.mode) aspects.push('mode');
   if (lengthKey(a.limit) !== lengthKey(b.limit)) aspects.push('length');
   else if (a.elapsedSec !== b.elapsedSec && metricOf(a) === 'score') aspects.push('timePlayed');
-  return [...aspects, ...SCORING_ASPECTS.filter((each) => IN_PLAY[each](a) !== IN_PLAY[each](b))];
+  return [...aspects, ...SCORING_ASPECTS.filter((aspect) => differIn(aspect, a, b))];
 }
 
 const FIGURES = ['score', 'ratio', 'balls', 'misses'] as const;

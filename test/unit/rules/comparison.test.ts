@@ -1,12 +1,11 @@
 import { compareFigures, differences } from '@/rules/comparison';
-import { summarise } from '@/rules/session';
-import { onDay, result, running, type Changes } from '@/test/unit/support/play';
+import { lasting, onDay, played, result, seriesOf, type Changes } from '@/test/unit/support/play';
 
-const exchanges = (changes?: Changes) => summarise(running('exchanges', [], changes));
+const exchanges = (changes?: Changes) => played('exchanges', [], changes);
 
 it.each([
   ['mode', { mode: 'ratio' }],
-  ['duration', { durationSec: 60 }],
+  ['length', lasting(60)],
   ['zones', { zones: { rearDepthPct: 50 } }],
   ['zones', { zones: { deepZoneOn: false, zoneBonuses: { half: 2 } } }],
   ['bonuses', { zones: { zoneBonuses: { deep: 3 } } }],
@@ -26,6 +25,19 @@ it('ignores the size and bonus of a zone that is off', () => {
   const off = { deepZoneOn: false };
   const resized = { ...off, rearDepthPct: 10, zoneBonuses: { deep: 9, half: 1 } };
   expect(differences(exchanges({ zones: off }), exchanges({ zones: resized }))).toEqual([]);
+});
+
+it('ignores the coefficient of a layer that is off', () => {
+  const layers = ['exchange', 'point'] as const;
+  expect(
+    differences(exchanges({ layers }), exchanges({ layers, zones: { coefWinner: 5 } })),
+  ).toEqual([]);
+});
+
+it("minds a series' number of balls, and not its goal", () => {
+  const ten = result(5, 10, seriesOf(10, 6));
+  expect(differences(ten, result(5, 10, seriesOf(10, 8)))).toEqual([]);
+  expect(differences(ten, result(5, 20, seriesOf(20, 6)))).toEqual(['length']);
 });
 
 it('minds the time played for a score, and not for a ratio', () => {
