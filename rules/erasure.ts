@@ -1,12 +1,18 @@
 import { classOf } from './class-names';
-import { groupBy } from './collections';
+import { groupBy, rankedBy } from './collections';
 import type { Lineup } from './lineup';
 import { nameWords, type Player } from './players';
 
 /** Whether typed text could stand for this player, as "zoe m." does for "MARTIN Zoé". */
 function couldName(label: string, { name }: Player): boolean {
-  const words = nameWords(name);
-  return nameWords(label).every((part) => words.some((word) => part === word || part === word[0]));
+  // Each word serves once, so "Léa L." is not Léa Martin. Whole words go before initials.
+  const unused = nameWords(name);
+  for (const part of rankedBy(nameWords(label), ({ length }) => [-length])) {
+    const index = unused.findIndex((word) => part === word || part === word[0]);
+    if (index < 0) return false;
+    unused.splice(index, 1);
+  }
+  return true;
 }
 
 /**
