@@ -17,10 +17,11 @@ export function missesAmong(balls: readonly Ball[]): Misses {
   return { ...misses, lostOnTable: sum(cells), notTapped };
 }
 
-/** Without the balls, a smash lost on the table cannot be told from one that was not tapped. */
+/** Without the balls, a smash lost on the table cannot always be told from one not tapped. */
 export function missesOver(sessions: readonly Session[]): Misses {
-  const { misses, unplaced } = sumPlacements(sessions.map(({ placement }) => placement));
+  const { cells, misses, unplaced } = sumPlacements(sessions.map(({ placement }) => placement));
   const rest = sum(sessions.map(missCount)) - sum(Object.values(misses));
-  if (sessions.every(({ counts }) => counts.smashLost === 0)) return { ...misses, notTapped: rest };
+  const noneLostOnTable = sum(cells) === 0 || sessions.every(({ counts }) => !counts.smashLost);
+  if (noneLostOnTable) return { ...misses, notTapped: rest };
   return { ...misses, [unplaced === 0 ? 'lostOnTable' : 'other']: rest };
 }
