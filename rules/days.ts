@@ -1,6 +1,6 @@
+import { endOfDay } from 'date-fns/endOfDay';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import { endOfDay } from 'date-fns/endOfDay';
 
 /** A day on the device's calendar, as "2027-01-12". */
 export type Day = string;
