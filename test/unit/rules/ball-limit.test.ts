@@ -5,12 +5,12 @@ const nearlyFull = running('smash', times(499, MIDDLE));
 const full = after(nearlyFull, MIDDLE);
 
 it('accepts the 500th ball, and is then full', () => {
-  expect([nearlyFull, full].map(isFull)).toEqual([false, true]);
-  expect(full.impacts).toHaveLength(500);
+  expect([isFull(nearlyFull, 0), isFull(full, 0)]).toEqual([false, true]);
+  expect(full.balls).toHaveLength(500);
 });
 
 it('still lets the 500th ball be named', () => {
-  expect(after(full, 'smashLost').impacts[499]?.kind).toBe('smashLost');
+  expect(after(full, 'smashLost').balls[499]?.kind).toBe('smashLost');
 });
 
 it('takes no more from a tap or from a button', () => {
@@ -19,5 +19,5 @@ it('takes no more from a tap or from a button', () => {
 });
 
 it('frees a place on Undo', () => {
-  expect(after(full, 'undo', DEEP).impacts.slice(499)).toMatchObject([DEEP]);
+  expect(after(full, 'undo', DEEP).balls.slice(499)).toMatchObject([DEEP]);
 });

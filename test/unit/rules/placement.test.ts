@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { sum } from '@/rules/numbers';
 import { CELLS, placementOf, sumPlacements } from '@/rules/placement';
 import { LONG, running } from '@/test/unit/support/play';
-import { anySession, forAll } from '@/test/unit/support/properties';
+import { anyBout, forAll } from '@/test/unit/support/properties';
 
 it.each([
   [0, 0, 'short', 'left'],
@@ -29,22 +29,22 @@ it.each([
 });
 
 it('counts a miss with no position apart', () => {
-  expect(placementOf(running('rear', ['out', 'out', LONG]).impacts)).toMatchObject({
+  expect(placementOf(running('rear', ['out', 'out', LONG]).balls)).toMatchObject({
     misses: { net: 0, long: 1, wide: 0 },
     unplaced: 2,
   });
 });
 
 it('has a grid, misses and balls with no position that add up to the balls played', () => {
-  forAll(anySession, ({ impacts }) => {
-    const { cells, misses, unplaced } = placementOf(impacts);
-    expect(sum([...cells, ...Object.values(misses), unplaced])).toBe(impacts.length);
+  forAll(anyBout, ({ balls }) => {
+    const { cells, misses, unplaced } = placementOf(balls);
+    expect(sum([...cells, ...Object.values(misses), unplaced])).toBe(balls.length);
   });
 });
 
 it('sums several sessions as if their balls were played in one', () => {
-  forAll(fc.array(anySession, { maxLength: 3 }), (sessions) => {
-    const balls = sessions.map(({ impacts }) => impacts);
-    expect(sumPlacements(balls.map(placementOf))).toEqual(placementOf(balls.flat()));
+  forAll(fc.array(anyBout, { maxLength: 3 }), (bouts) => {
+    const logs = bouts.map(({ balls }) => balls);
+    expect(sumPlacements(logs.map(placementOf))).toEqual(placementOf(logs.flat()));
   });
 });

@@ -1,11 +1,5 @@
-import {
-  classFault,
-  classNames,
-  hasNamesake,
-  matchClass,
-  nameFault,
-  sortedByName,
-} from '@/rules/players';
+import { classesAmong, classFault, classNames, matchClass, NO_CLASS } from '@/rules/class-names';
+import { hasNamesake, nameFault, sortedByName } from '@/rules/players';
 import { pupil } from '@/test/unit/support/play';
 
 it.each(['', '  ', '\u200b\t', '\u200d', '\u200c \u200c'])('finds the name %j blank', (name) => {
@@ -34,6 +28,11 @@ it('lists each class once, with numbers in their order', () => {
   expect(classNames(players)).toEqual(['4A', '4B', '10A']);
 });
 
+it('lists "No class" last, and only if someone has none', () => {
+  expect(classesAmong([pupil('Zoé'), pupil('Hugo', '4B')])).toEqual(['4B', NO_CLASS]);
+  expect(classesAmong([pupil('Hugo', '4B')])).toEqual(['4B']);
+});
+
 it('sorts names whatever their accents and case', () => {
   const players = ['Zoé', 'Fatou', 'Élise', 'adam'].map((name) => pupil(name));
   expect(sortedByName(players).map(({ name }) => name)).toEqual(['adam', 'Élise', 'Fatou', 'Zoé']);
@@ -44,6 +43,10 @@ describe('a namesake', () => {
 
   it('is found whatever the case, spacing or apostrophe', () => {
     expect(hasNamesake({ name: ' LÉA  o’neil', className: '4 b' }, [known])).toBe(true);
+  });
+
+  it('is found whatever the accents or the order of the words', () => {
+    expect(hasNamesake({ name: "O'NEIL Lea", className: '4B' }, [known])).toBe(true);
   });
 
   it('is not somebody in another class, or deleted', () => {

@@ -4,9 +4,7 @@ import {
   BONUS_RANGE,
   COEFFICIENT_RANGE,
   defaultConfig,
-  DEPTH_RANGE,
   sizeOf,
-  WIDTH_RANGE,
   zoneAt,
   zonesOf,
   type ZoneConfig,
@@ -74,8 +72,8 @@ it.each([
 });
 
 it.each([
-  ['depth', DEPTH_RANGE, [0, 33.4, 80], [10, 33, 50]],
-  ['width', WIDTH_RANGE, [0, 25.5, 60], [10, 26, 40]],
+  ['depth', sizeOf(config('rear'))!.range, [0, 33.4, 80], [10, 33, 50]],
+  ['width', sizeOf(config('side'))!.range, [0, 25.5, 60], [10, 26, 40]],
   ['bonus', BONUS_RANGE, [-1, 2.4, 11], [0, 2, 10]],
   ['coefficient', COEFFICIENT_RANGE, [0, 2.4, 6], [0.5, 2.5, 5]],
 ])('keeps a %s on its steps and within its limits', (_, range, wanted, allowed) => {
