@@ -1,39 +1,56 @@
-import { MASK } from './private-data';
+import { classesIn, looksLikeClass } from './class-forms';
+import { casingOf, isFullName, looksLikeName } from './name-forms';
+import { namesIn } from './names';
+import { MASK, maskPrivateData } from './private-data';
 
-const LETTER = /\p{L}/u;
-const LIST_MARKER = /^(?:(?:n° ?|#)?\d+\b[-–—.):° ]*|[-–—*•·] ?)/i;
-const BEFORE_PRIVATE_DATA = /(?: (?:née?|né\(e\)) le| born(?: on)?)?[-–—:( ]{0,4}$/;
+export type CellKind = 'empty' | 'class' | 'name' | 'private' | 'number' | 'text';
 
-const CLASS_FORMS = [
-  /^\d\d?(?:[a-zèéᵉ]|° ?\w)\S*(?: \S+){0,2}$/i, // 4B, 6ème 2, 1STMG3, 3°4
-  /^\d\d?[- ][a-z\d]$/i, // 4 B, 5-2
-  /^(?:year|grade|y|cm|ce|t|tg|tstmg) ?\d\d?[a-z]?$/i, // Year 7, CM2, TG3
-  /^(?:(?:six|cinqu|quatr|trois)i[eè]me|seconde|premi[eè]re|terminale|tle)\b/i,
-];
-const PUPIL_DETAIL =
-  /^(?:[mfgh]|masculin|f[eé]minin|fille|garçon|(?:fe)?male|boy|girl|(?:ex|in)terne|demi-pension.*|[eé]l[eè]ve)$/i;
-
-/** A cell's text without its list number, up to any private data. Empty if it has no letter. */
-export function nameIn(cell: string): string {
-  const pieces = cell.split(MASK).map((piece) => piece.trim().replace(LIST_MARKER, ''));
-  const name = pieces.find((piece) => LETTER.test(piece)) ?? '';
-  const bare = pieces.length > 1 ? name.replace(BEFORE_PRIVATE_DATA, '') : name;
-  return bare.replace(/[,* ]+/g, ' ').trim();
+export interface Cell {
+  text: string;
+  /** What the cell gives to a name: no list number, note, date, address or id. */
+  name: string;
+  kind: CellKind;
 }
 
-export function looksLikeClass(cell: string): boolean {
-  return CLASS_FORMS.some((form) => form.test(cell));
+export const EMPTY_CELL: Cell = { text: '', name: '', kind: 'empty' };
+
+export const isFilled = ({ kind }: Cell): boolean => kind !== 'empty';
+
+export const holdsName = ({ kind }: Cell): boolean => kind === 'name';
+
+export const holdsWords = ({ kind }: Cell): boolean => kind === 'name' || kind === 'text';
+
+export function readCell(text: string): Cell {
+  if (!/[\p{L}\d]/u.test(text)) return EMPTY_CELL;
+  const masked = maskPrivateData(text);
+  // Inside a cell, a comma follows the surname, however many words that has.
+  const [beforeComma = ''] = masked.split(',', 1);
+  const [name = ''] = namesIn(
+    casingOf(beforeComma) === 'mixed' ? masked : masked.replace(',', ' '),
+  );
+  return { text, name, kind: kindOf(masked, name) };
 }
 
-export function looksLikeName(cell: string): boolean {
-  return nameIn(cell) !== '' && !looksLikeClass(cell) && !PUPIL_DETAIL.test(cell);
+/** A line with no delimiter, as printouts give: two cells for each pupil, the name and the class. */
+export function readPlainLine(text: string): Cell[] {
+  const masked = maskPrivateData(text);
+  const [first = '', ...later] = namesIn(masked);
+  // With one birth date, the line is about one pupil, and a second name is a town or a parent.
+  const others = masked.split(MASK).length === 2 ? [] : later.filter(mayBeAnotherPupil);
+  const classes = classesIn(masked);
+  return [{ text, name: first, kind: kindOf(masked, first) }, ...others.map(readCell)].flatMap(
+    (cell, nth) => [cell, readCell(classes[nth] ?? '')],
+  );
 }
 
-/** School lists write family names in capitals. */
-export function isCapitals(text: string): boolean {
-  return /\p{Lu}{2}/u.test(text) && text === text.toUpperCase();
-}
+const mayBeAnotherPupil = (words: string): boolean =>
+  words.includes(' ') &&
+  looksLikeName(words) &&
+  !['sentence', 'lowerCase'].includes(casingOf(words));
 
-export function looksLikeFullName(text: string): boolean {
-  return !isCapitals(text) && text.split(' ').some(isCapitals);
+function kindOf(masked: string, name: string): CellKind {
+  if (looksLikeClass(masked) && !(isFullName(name) && looksLikeName(name))) return 'class';
+  if (looksLikeName(name) && !masked.endsWith(':')) return 'name';
+  if (name === '' && masked.includes(MASK)) return 'private';
+  return /\p{L}/u.test(masked) ? 'text' : 'number';
 }

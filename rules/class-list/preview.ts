@@ -1,83 +1,79 @@
-import {
-  classFault,
-  classNames,
-  identityOf,
-  matchClass,
-  MAX_NAME_LENGTH,
-  nameFault,
-  type Player,
-  type PlayerDraft,
-} from '@/rules/players';
+import { classFault } from '@/rules/class-names';
+import { nameFault, type Player } from '@/rules/players';
 
-import { readEntries } from './entries';
-import { maskPrivateData } from './private-data';
-import { readRows } from './rows';
+import { applyCorrections, type Corrections, type Pupil } from './corrections';
+import type { ReadingDoubt } from './doubts';
+import { findDuplicates } from './duplicates';
+import { identityOf, namesakeNamer } from './namesakes';
+import type { ClassList } from './read';
 
-export const MAX_LIST_LINES = 2000;
-const MAX_LIST_CHARACTERS = MAX_LIST_LINES * 500;
+export type { Corrections };
 
-export type LineStatus =
-  'new' | 'present' | 'repeated' | 'heading' | 'noName' | 'nameTooLong' | 'classTooLong';
+export type Doubt =
+  ReadingDoubt | 'repeated' | 'present' | 'deleted' | 'nameTooLong' | 'classTooLong';
 
-export interface ListLine {
-  /** Counted from 1, empty lines included. */
+export interface PreviewRow {
+  /** Stays the same through every correction. */
+  key: string;
   line: number;
-  /** For a heading or an unusable line, a short piece of its text. */
   name: string;
   className?: string;
-  status: LineStatus;
+  doubt?: Doubt;
+  ticked: boolean;
+  /** False until an edit mends the name or the class. */
+  canTick: boolean;
+  /** The player that ticking puts in the class or restores, instead of adding one. */
+  known?: Player;
 }
 
-type ClassListPreview = { refused: 'tooLong' } | { refused?: undefined; lines: ListLine[] };
+export interface Preview {
+  rows: readonly PreviewRow[];
+  /** The classes that the list itself names, even when a typed class overrides them. */
+  listClasses: readonly string[];
+}
 
-/** What adding a pasted list would do, row by row. The class is the row's, the typed one or the title's. */
+/** What adding a list would do, row by row. */
 export function previewClassList(
-  text: string,
-  typedClass: string,
+  list: ClassList,
+  corrections: Corrections,
   players: readonly Player[],
-): ClassListPreview {
-  if (text.length > MAX_LIST_CHARACTERS) return { refused: 'tooLong' };
-  const pasted = text.trimEnd().split(/\r\n|[\n\r\v\f\u2028\u2029]/, MAX_LIST_LINES + 1);
-  if (pasted.length > MAX_LIST_LINES) return { refused: 'tooLong' };
+): Preview {
+  const { pupils, listClasses } = applyCorrections(list, corrections, players);
+  const { matches, repeats } = findDuplicates(
+    pupils.filter((pupil) => !faultOf(pupil)),
+    players,
+  );
+  const nameApart = namesakeNamer([...players, ...pupils]);
+  // A ticked row whose name is in use in its class takes a number.
+  const inUse = new Set(
+    [...matches].flatMap(([pupil, { deleted }]) =>
+      !deleted || corrections.ticks[pupil.key] ? [identityOf(pupil)] : [],
+    ),
+  );
 
-  const classOf = classMatcher(classNames(players));
-  const present = new Set(players.filter(({ deleted }) => !deleted).map(identityOf));
-  const seen = new Set<string>();
-  const statusOf = (draft: PlayerDraft): LineStatus => {
-    const fault = nameFault(draft.name);
-    if (fault) return fault === 'blank' ? 'noName' : 'nameTooLong';
-    if (classFault(draft.className ?? '')) return 'classTooLong';
-    const identity = identityOf(draft);
-    if (present.has(identity)) return 'present';
-    if (seen.has(identity)) return 'repeated';
-    seen.add(identity);
-    return 'new';
-  };
-
-  const entries = readEntries(readRows(pasted.map(maskPrivateData)));
-  const lines = entries.map(({ line, cells, pupil, titleClass }): ListLine => {
-    const name = excerpt(pupil?.name || cells.filter(Boolean).join(' · '));
-    if (!pupil) return { line, name, status: 'heading' };
-    const className = classOf(pupil.className || typedClass) ?? classOf(titleClass ?? '');
-    return { line, name, className, status: statusOf({ name: pupil.name, className }) };
+  const rows = pupils.map((pupil): PreviewRow => {
+    const { key, line } = pupil;
+    const [fault, match, identity] = [faultOf(pupil), matches.get(pupil), identityOf(pupil)];
+    const ownDoubt = pupil.doubt ?? fault ?? (repeats.has(pupil) ? 'repeated' : undefined);
+    const doubt = match ? doubtAboutKnown(pupil, match) : ownDoubt;
+    const known = doubt === 'present' ? undefined : match;
+    const ticked = !fault && (corrections.ticks[key] ?? !doubt);
+    const name = ticked && !known && inUse.has(identity) ? nameApart(pupil) : pupil.name;
+    if (ticked) inUse.add(identity);
+    const className = pupil.className ?? known?.className;
+    return { key, line, name, className, doubt, ticked, canTick: !fault, known };
   });
-  return { lines };
+  return { rows, listClasses };
 }
 
-/** Joins a known class; a new one keeps the spelling that the list first gives it. */
-function classMatcher(known: readonly string[]): (className: string) => string | undefined {
-  const spellings = new Map<string, string | undefined>();
-  return (className) => {
-    const key = identityOf({ name: '', className });
-    if (!spellings.has(key)) spellings.set(key, matchClass(className, known));
-    return spellings.get(key);
-  };
+function faultOf({ name, className = '' }: Pupil): Doubt | undefined {
+  const fault = nameFault(name);
+  if (fault) return fault === 'blank' ? 'notAName' : 'nameTooLong';
+  return classFault(className) && 'classTooLong';
 }
 
-/** Cuts only what is too long to be a name. */
-function excerpt(text: string): string {
-  const characters = [...text];
-  return characters.length > MAX_NAME_LENGTH
-    ? `${characters.slice(0, MAX_NAME_LENGTH).join('')}…`
-    : text;
+/** A player with no class is simply put in the pupil's. */
+function doubtAboutKnown(pupil: Pupil, player: Player): Doubt | undefined {
+  if (player.deleted) return 'deleted';
+  return pupil.className && !player.className ? undefined : 'present';
 }
