@@ -15,6 +15,7 @@ export type Launch =
 export function startLaunch(device: Device): StoreApi<Launch> {
   const launch = createStore<Launch>(() => ({ stage: 'opening' }));
   const reach = (next: Launch): void => launch.setState(next, true);
+  const isBlocked = (): boolean => launch.getState().stage === 'blocked';
   let claimed = false;
 
   async function open(): Promise<void> {
@@ -23,13 +24,21 @@ export function startLaunch(device: Device): StoreApi<Launch> {
       if (!claimed)
         await device.store.claim(() => reach({ stage: 'blocked', obstacle: 'otherTab' }));
       claimed = true;
-      reach({ stage: 'open', services: await openServices(device) });
+      reach({ stage: 'opening' });
+      const services = await openServices(device);
+      // Another tab may have taken the store meanwhile.
+      if (!isBlocked()) reach({ stage: 'open', services });
     } catch (error) {
       if (error instanceof NewerFormatError)
         return reach({ stage: 'blocked', obstacle: 'newerData' });
       device.log('Could not open the store', error);
-      reach({ stage: 'blocked', obstacle: 'noStorage', retry: () => void open() });
+      reach({ stage: 'blocked', obstacle: 'noStorage', retry });
     }
+  }
+
+  // A double tap must not open the services twice: each would write over the other.
+  function retry(): void {
+    if (isBlocked()) void open();
   }
 
   void open();
