@@ -8,7 +8,7 @@ import {
   type SchoolClass,
 } from '@/rules/classes';
 import type { Thresholds } from '@/rules/levels';
-import type { ScorerType } from '@/rules/scorers';
+import { SCORER_TYPES, type ScorerType } from '@/rules/scorers';
 import type { Setup } from '@/rules/setup';
 import type { ZoneConfig } from '@/rules/zones';
 
@@ -18,7 +18,7 @@ import type { SettingsService } from './settings';
 import { plainCodec } from './storage/codecs/codec';
 import { openCollection, type Collection } from './storage/collection';
 import * as format from './storage/formats/format-2';
-import type { Storage } from './storage/storage';
+import type { Damage, Storage } from './storage/storage';
 
 /** Each class's own settings and table. */
 export interface ClassService extends Collection<SchoolClass> {
@@ -33,15 +33,25 @@ export interface ClassService extends Collection<SchoolClass> {
   saveTable(className: string, table: readonly string[]): void;
 }
 
+/** What was set while the earlier record could not be read adds to it. */
+function join(earlier: SchoolClass, later: SchoolClass): SchoolClass {
+  return SCORER_TYPES.reduce(
+    (joined, scorer) => withChoices(joined, scorer, later.drills[scorer] ?? {}),
+    { ...earlier, table: later.table.length > 0 ? later.table : earlier.table },
+  );
+}
+
+const hidesDrills = ({ collection, replaced }: Damage): boolean =>
+  !replaced && ['classes', 'zones', 'setups'].includes(collection);
+
 export function openClasses(
   storage: Storage,
   clock: Clock,
   settings: SettingsService,
 ): ClassService {
   const codec = plainCodec<SchoolClass>(format.schoolClass);
-  // Opened first: an upgrade makes the classes from the old defaults, and stores them first.
-  const classes = openCollection(storage, { name: 'classes', codec });
-  const defaults = openScorerDefaults(storage, settings);
+  const classes = openCollection(storage, { name: 'classes', codec, join });
+  const defaults = openScorerDefaults(storage, settings, classes);
   const named = (className: string): SchoolClass => classNamed(classes.state.getState(), className);
 
   const drillOf = (className: string, scorer: ScorerType): Drill =>
@@ -52,32 +62,37 @@ export function openClasses(
     if (className !== NO_CLASS) void classes.put([withChoices(named(className), scorer, choices)]);
   }
 
-  function adopt(className: string, scorer: ScorerType, changes?: DrillChoices): void {
+  function adoptDrill(className: string, scorer: ScorerType): void {
+    const own = named(className).drills[scorer];
+    if (className === NO_CLASS || (own?.zones && own.setup)) return;
+    // Defaults that stand in for unread settings must give way when those read again.
+    if (storage.unreadValues().some(hidesDrills)) return;
     const { zones, setup } = drillOf(className, scorer);
-    choose(className, scorer, { zones, setup, ...changes });
+    void classes.put([withChoices(named(className), scorer, { zones, setup })]);
   }
 
   return {
     ...classes,
     defaults: defaults.state,
     drillOf,
-    adoptDrill(className, scorer) {
-      const own = named(className).drills[scorer];
-      if (className !== NO_CLASS && !(own?.zones && own.setup)) adopt(className, scorer);
+    adoptDrill,
+    saveSetup(className, scorer, setup) {
+      adoptDrill(className, scorer);
+      choose(className, scorer, { setup });
     },
-    saveSetup: (className, scorer, setup) => adopt(className, scorer, { setup }),
     saveZones(className, draft, reach) {
       const scorer = draft.scorerType;
       const zones = { ...draft, updatedAt: clock.now().toISOString() };
-      adopt(className, scorer, { zones });
+      adoptDrill(className, scorer);
+      choose(className, scorer, { zones });
       if (reach === 'thisClass') return;
       defaults.choose(scorer, { zones });
       const withTheirOwn = classes.state.getState().filter(({ drills }) => drills[scorer]?.zones);
       void classes.put(withTheirOwn.map((other) => withChoices(other, scorer, { zones })));
     },
     saveThresholds(className, scorer, thresholds) {
-      const areTheFirst = !drillOf(NO_CLASS, scorer).thresholds;
-      if (areTheFirst) defaults.choose(scorer, { thresholds });
+      const areTheFirst = defaults.state.getState()[scorer]?.thresholds === undefined;
+      if (thresholds && areTheFirst) defaults.choose(scorer, { thresholds });
       choose(className, scorer, { thresholds });
     },
     saveTable: (className, table) => void classes.put([{ ...named(className), table }]),

@@ -16,6 +16,7 @@ import type { PlayerService } from './players';
 import type { Device } from './ports';
 import type { SessionService } from './sessions';
 import type { SettingsService } from './settings';
+import { applyChange, type Change } from './storage/change';
 import { boutCodec } from './storage/codecs/bouts';
 import { openCollection } from './storage/collection';
 import type { Storage } from './storage/storage';
@@ -43,8 +44,8 @@ export interface LiveService {
   /** The bout stays open until it is wholly stored. */
   save(): Promise<boolean>;
   discard(): void;
-  /** A side for which `change` gives nothing is removed, with its balls. */
-  changeSides(writer: Writer, change: (side: Side) => Side | undefined): Promise<void>;
+  /** A side that is removed takes its balls along. */
+  changeSides(writer: Writer, change: Change<Side>): Promise<void>;
   dropSetAside(): void;
 }
 
@@ -120,21 +121,22 @@ export async function openLive(
     void storage.queue.run('close', sessions.sweep);
   }
 
-  function changeSides(writer: Writer, change: (side: Side) => Side | undefined): Promise<void> {
-    const changed = open.state.getState().map((bout) =>
-      bouts.withSides(
-        bout,
-        bout.sides.flatMap((side) => change(side) ?? []),
-      ),
-    );
-    void open.set(changed.filter(({ sides }) => sides.length > 0));
+  function changeSides(writer: Writer, change: Change<Side>): Promise<void> {
+    void open.update((bout) => {
+      const sides = applyChange(bout.sides, change);
+      if (!sides) return bout;
+      return sides.length > 0 ? bouts.withSides(bout, sides) : undefined;
+    });
     return open.flush(writer);
   }
+
+  const isSaved = ({ sessionId }: Side): boolean =>
+    sessions.state.getState().some(({ id }) => id === sessionId);
 
   // A kill in the middle of Save leaves a bout both saved and open.
   for (const { id, sides } of open.state.getState()) {
     await sessions.load();
-    if (sessions.state.getState().some((saved) => saved.id === sides[0]?.sessionId)) close(id);
+    if (sides.some(isSaved)) close(id);
   }
 
   runBoutClock(device, settings, { state, store: (bout) => void open.put([bout]) });

@@ -6,7 +6,7 @@ import { newId } from './ids';
 import type { Device } from './ports';
 import type { SettingsService } from './settings';
 import { plainCodec } from './storage/codecs/codec';
-import { openCollection, type Collection } from './storage/collection';
+import { openCollection, type Collection, type Flushable } from './storage/collection';
 import * as format from './storage/formats/format-2';
 import type { Storage } from './storage/storage';
 
@@ -28,13 +28,21 @@ function tidyDraft(draft: PlayerDraft, classes: readonly string[]): PlayerDraft 
   return { name: tidy(draft.name), className: matchClass(classOf(draft), classes) };
 }
 
+interface Entities {
+  settings: SettingsService;
+  classes: Flushable;
+  erased: Flushable;
+}
+
 export function openPlayers(
   storage: Storage,
   device: Device,
-  settings: SettingsService,
+  { settings, classes, erased }: Entities,
 ): PlayerService {
   const codec = plainCodec<Player>(format.player);
-  const players = openCollection(storage, { name: 'players', codec });
+  // Storing the players completes an upgrade, a renaming or an erasure, so the rest comes first.
+  const storedAfter = [settings, classes, erased];
+  const players = openCollection(storage, { name: 'players', codec, storedAfter });
   const all = players.state.getState;
   const find = (id: string): Player | undefined => all().find((player) => player.id === id);
 

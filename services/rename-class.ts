@@ -5,6 +5,7 @@ import type { Player } from '@/rules/players';
 import type { ClassService } from './classes';
 import type { PlayerService } from './players';
 import type { SettingsService } from './settings';
+import type { WriteQueue } from './storage/write-queue';
 
 interface Entities {
   players: PlayerService;
@@ -17,6 +18,7 @@ interface Entities {
  * it keeps its settings. Both names have settings until the players are stored, so a kill loses none.
  */
 export async function renameClass(
+  queue: WriteQueue,
   { players, classes, settings }: Entities,
   from: string,
   to: string,
@@ -28,8 +30,11 @@ export async function renameClass(
   const table = receiving.table.length > 0 ? receiving.table : leaving.table;
 
   void classes.put([{ ...receiving, id: to, table }]);
-  const stored = players.put(membersOf(from).map((player) => ({ ...player, className: to })));
+  void players.put(membersOf(from).map((player) => ({ ...player, className: to })));
   if (settings.state.getState().classInView === from) settings.change({ classInView: to });
-  if ((await stored) && membersOf(from).length === 0)
-    await classes.removeWhere(({ id }) => id === from);
+  await queue.run(`rename ${from}`, async (writer) => {
+    await players.flush(writer);
+    if (membersOf(from).length === 0) void classes.removeWhere(({ id }) => id === from);
+    await classes.flush(writer);
+  });
 }

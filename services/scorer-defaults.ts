@@ -7,7 +7,7 @@ import type { ZoneConfig } from '@/rules/zones';
 
 import type { SettingsService } from './settings';
 import { plainCodec } from './storage/codecs/codec';
-import { openCollection } from './storage/collection';
+import { openCollection, type Flushable } from './storage/collection';
 import * as format from './storage/formats/format-2';
 import type { Storage } from './storage/storage';
 
@@ -17,14 +17,22 @@ export interface ScorerDefaults {
   choose(scorer: ScorerType, choices: DrillChoices): void;
 }
 
-export function openScorerDefaults(storage: Storage, settings: SettingsService): ScorerDefaults {
+export function openScorerDefaults(
+  storage: Storage,
+  settings: SettingsService,
+  classes: Flushable,
+): ScorerDefaults {
+  // An upgrade fills these two from the old zones and setups, which must last until then.
+  const storedAfter = [settings, classes];
   const allZones = openCollection(storage, {
     name: 'zones',
     codec: plainCodec<ZoneConfig>(format.zones),
+    storedAfter,
   });
   const allSetups = openCollection(storage, {
     name: 'setups',
     codec: plainCodec<{ id: ScorerType; setup: Setup }>(format.defaultSetup),
+    storedAfter,
   });
 
   const defaultsOf = (scorer: ScorerType): DrillChoices => ({

@@ -1,4 +1,6 @@
 import { openClasses, type ClassService } from './classes';
+import { forgetMendedDamage } from './damage-seen';
+import { openErasedPlayers } from './erased-players';
 import { openErasure, type ErasureService } from './erasure';
 import { openFeedback, type FeedbackService } from './feedback';
 import { openLive, type LiveService } from './live';
@@ -27,11 +29,12 @@ export interface Services {
 /** Reads what is stored and builds each service once. */
 export async function openServices(device: Device): Promise<Services> {
   const storage = await openStorage(device);
-  // An upgrade is stored in this order: what it made comes before what it was made from.
   const settings = openSettings(storage, device);
   const classes = openClasses(storage, device.clock, settings);
-  const players = openPlayers(storage, device, settings);
+  const erased = openErasedPlayers(storage);
+  const players = openPlayers(storage, device, { settings, classes, erased });
   const sessions = createSessions(storage, players);
+  sessions.loaded.subscribe(() => forgetMendedDamage(storage, settings));
   const entities = { settings, classes, players, sessions };
   const live = await openLive(storage, device, entities);
   return {
@@ -39,9 +42,9 @@ export async function openServices(device: Device): Promise<Services> {
     device,
     storage,
     live,
-    erasure: await openErasure(storage, { ...entities, live }),
+    erasure: await openErasure(storage, { ...entities, live, erased }),
     pin: await openPin(storage, device),
     feedback: openFeedback(storage, device),
-    renameClass: (from, to) => renameClass(entities, from, to),
+    renameClass: (from, to) => renameClass(storage.queue, entities, from, to),
   };
 }

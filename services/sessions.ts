@@ -2,12 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ballsOf, sessionsOf, type Bout } from '@/rules/bout';
 import type { Impact } from '@/rules/impacts';
-import { pupilOpponent, withPlayer } from '@/rules/lineup';
+import { reversed, withPlayer } from '@/rules/lineup';
 import type { Session } from '@/rules/session';
 
 import type { PlayerService } from './players';
-import { openSavedBalls } from './storage/saved-balls';
-import { openSessionPages, type SessionChange, type SessionPages } from './storage/session-pages';
+import type { Change } from './storage/change';
+import { openSavedBalls, type SavedBalls } from './storage/saved-balls';
+import { openSessionPages, type SessionPages } from './storage/session-pages';
 import type { Storage } from './storage/storage';
 import type { Writer } from './storage/write-queue';
 
@@ -20,38 +21,44 @@ export interface SessionService {
   load(): Promise<unknown>;
   /** Nothing when the balls cannot be read. */
   loadImpacts(session: Session): Promise<Impact[] | undefined>;
+  /** Giving one of a pair to the other's player exchanges the two. */
   move(id: string, playerId: string): Promise<boolean>;
   remove(id: string): Promise<boolean>;
   add(writer: Writer, finished: Bout): Promise<void>;
-  change(writer: Writer, change: SessionChange): Promise<void>;
+  change(writer: Writer, change: Change<Session>): Promise<void>;
   dropSetAside(writer: Writer): Promise<void>;
   /** Removes what a failed write or a kill left behind. */
   sweep(writer: Writer): Promise<void>;
 }
 
+interface Archive {
+  pages: SessionPages;
+  balls: SavedBalls;
+}
+
 export function createSessions(storage: Storage, players: PlayerService): SessionService {
   const state = createStore<readonly Session[]>(() => []);
   const loaded = createStore<boolean>(() => false);
-  const balls = openSavedBalls(storage);
-  let loading: Promise<SessionPages> | undefined;
+  let loading: Promise<Archive> | undefined;
 
-  async function readPages(): Promise<SessionPages> {
+  async function readPages(): Promise<Archive> {
     const pages = await openSessionPages(storage);
     state.setState(pages.all(), true);
     loaded.setState(true);
     void storage.queue.run('sweep', sweep);
-    return pages;
+    return { pages, balls: openSavedBalls(storage, state.getState()) };
   }
 
-  const load = (): Promise<SessionPages> => (loading ??= readPages());
+  const load = (): Promise<Archive> => (loading ??= readPages());
 
   async function sweep(writer: Writer): Promise<void> {
-    await (await load()).restore(writer);
+    const { pages, balls } = await load();
+    await pages.restore(writer);
     await balls.keepOnly(writer, state.getState());
   }
 
   async function add(writer: Writer, finished: Bout): Promise<void> {
-    const pages = await load();
+    const { pages, balls } = await load();
     const sessions = sessionsOf(finished);
     await players.flush(writer);
     await pages.restore(writer);
@@ -66,20 +73,22 @@ export function createSessions(storage: Storage, players: PlayerService): Sessio
     state.setState((earlier) => [...earlier, ...sessions], true);
   }
 
-  async function change(writer: Writer, changeOne: SessionChange): Promise<void> {
-    const pages = await load();
+  async function change(writer: Writer, changeOne: Change<Session>): Promise<void> {
+    const { pages } = await load();
     await pages.change(writer, changeOne).finally(() => state.setState(pages.all(), true));
     await sweep(writer);
   }
 
   async function move(writer: Writer, id: string, playerId: string): Promise<void> {
-    const paired = state.getState().find(({ pairedId }) => pairedId === id);
+    await load();
+    const session = state.getState().find((saved) => saved.id === id);
     // A move that failed may be retried after its player was erased.
-    if (!players.find(playerId) || paired?.playerId === playerId) return;
+    if (!session || !players.find(playerId)) return;
+    const moved = withPlayer(session, playerId);
     await players.flush(writer);
-    await change(writer, (session) => {
-      if (session === paired) return { ...session, opponent: pupilOpponent(playerId) };
-      return session.id === id ? withPlayer(session, playerId) : session;
+    await change(writer, (saved) => {
+      if (saved.id === id) return moved;
+      return saved.pairedId === id ? { ...saved, ...reversed(moved) } : saved;
     });
   }
 
@@ -90,13 +99,13 @@ export function createSessions(storage: Storage, players: PlayerService): Sessio
     state,
     loaded,
     load,
-    loadImpacts: balls.read,
+    loadImpacts: async (session) => (await load()).balls.read(session),
     move: (id, playerId) =>
       storage.queue.run(`correct ${id}`, (writer) => move(writer, id, playerId)),
     remove: (id) => storage.queue.run(`correct ${id}`, (writer) => remove(writer, id)),
     add,
     change,
-    dropSetAside: async (writer) => (await load()).dropSetAside(writer),
+    dropSetAside: async (writer) => (await load()).pages.dropSetAside(writer),
     sweep,
   };
 }

@@ -8,7 +8,7 @@ import type { QuarterTurns } from '@/rules/table';
 
 import type { Device } from './ports';
 import { plainCodec } from './storage/codecs/codec';
-import { openCollection } from './storage/collection';
+import { openCollection, type Flushable } from './storage/collection';
 import * as format from './storage/formats/format-2';
 import type { Storage } from './storage/storage';
 
@@ -25,7 +25,7 @@ export interface Settings extends DefaultThresholds {
   damageSeen: readonly string[];
 }
 
-export interface SettingsService {
+export interface SettingsService extends Flushable {
   state: StoreApi<Settings>;
   change(changes: Partial<Settings>): void;
 }
@@ -53,5 +53,6 @@ export function openSettings(storage: Storage, device: Device): SettingsService 
     change(changes) {
       void chosen.put(Object.entries(changes).map(([id, value]) => ({ id, value })));
     },
+    flush: chosen.flush,
   };
 }

@@ -21,6 +21,10 @@ export type CollectionName = (typeof COLLECTIONS)[number];
 export const isIrreplaceable = (collection: CollectionName): boolean =>
   collection === 'players' || collection === 'open' || collection === 'sessions';
 
+/** Whether it may name a pupil or a class. In format 1 the setups named classes. */
+export const concernsPupils = (collection: CollectionName): boolean =>
+  isIrreplaceable(collection) || collection === 'classes' || collection === 'setups';
+
 /** A collection is kept in numbered parts: pages for sessions, normally just part 0 otherwise. */
 export const partKey = (collection: CollectionName, part: number): string =>
   `${PREFIX}${collection}:${part}`;

@@ -70,9 +70,10 @@ export function writePart<T>(
   { name, codec }: Definition<T>,
   { number, records, setAside }: DecodedPart<T>,
 ): Promise<void> {
-  return writer.set(partKey(name, number), {
-    version: FORMAT_VERSION,
-    ...codec.encode(records),
-    setAside: isIrreplaceable(name) && setAside.length > 0 ? setAside : undefined,
-  });
+  const key = partKey(name, number);
+  const content = { version: FORMAT_VERSION, ...codec.encode(records) };
+  // What can be set anew drops its damaged records. Even empty, it outranks a damaged part.
+  if (!isIrreplaceable(name)) return writer.set(key, content);
+  if (setAside.length > 0) return writer.set(key, { ...content, setAside });
+  return records.length > 0 ? writer.set(key, content) : writer.remove(key);
 }

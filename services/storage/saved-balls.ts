@@ -10,7 +10,7 @@ import type { Storage } from './storage';
 import type { Writer } from './write-queue';
 
 /** Each saved session's balls, under a key of their own. */
-interface SavedBalls {
+export interface SavedBalls {
   /** Nothing when they cannot be read. */
   read(session: Session): Promise<Impact[] | undefined>;
   write(writer: Writer, sessionId: string, balls: readonly Ball[]): Promise<void>;
@@ -18,10 +18,11 @@ interface SavedBalls {
   keepOnly(writer: Writer, sessions: readonly Session[]): Promise<void>;
 }
 
-export function openSavedBalls(storage: Storage): SavedBalls {
+export function openSavedBalls(storage: Storage, atLaunch: readonly Session[]): SavedBalls {
   const stored = new Set(storage.impactOwnersAtLaunch());
   /** Found at launch and never listed since: they may belong to a page that cannot be read. */
   const unclaimed = new Set(stored);
+  for (const { id } of atLaunch) unclaimed.delete(id);
 
   return {
     async read(session) {

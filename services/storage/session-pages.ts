@@ -1,8 +1,8 @@
 import { uniqueById } from '@/rules/collections';
 import type { Session } from '@/rules/session';
 
+import { applyChange, type Change } from './change';
 import { sessionCodec } from './codecs/sessions';
-import { partKey } from './keys';
 import { decodeParts, writePart, type DecodedPart, type Definition } from './parts';
 import type { Storage } from './storage';
 import type { Writer } from './write-queue';
@@ -12,18 +12,23 @@ const PAGES: Definition<Session> = { name: 'sessions', codec: sessionCodec };
 
 type Page = DecodedPart<Session>;
 
-/** Gives the session as it should now be, or nothing to remove it. */
-export type SessionChange = (session: Session) => Session | undefined;
-
 /** Sessions are only ever added at the end, so their place is the order of play. */
 export interface SessionPages {
   all(): Session[];
   /** In one write, so that a bout's sessions are stored together or not at all. */
   append(writer: Writer, sessions: readonly Session[]): Promise<void>;
-  change(writer: Writer, change: SessionChange): Promise<void>;
+  change(writer: Writer, change: Change<Session>): Promise<void>;
   dropSetAside(writer: Writer): Promise<void>;
   /** Undoes each failed write, since on iOS it may have landed all the same. */
   restore(writer: Writer): Promise<void>;
+}
+
+/** A pair shares a page, so a session whose partner is not among these has lost it. */
+function unpairLoners(sessions: readonly Session[]): Session[] {
+  const ids = new Set(sessions.map(({ id }) => id));
+  return sessions.map((session) =>
+    !session.pairedId || ids.has(session.pairedId) ? session : { ...session, pairedId: undefined },
+  );
 }
 
 export async function openSessionPages(storage: Storage): Promise<SessionPages> {
@@ -35,18 +40,19 @@ export async function openSessionPages(storage: Storage): Promise<SessionPages> 
     pages.get(number) ?? { number, records: [], setAside: [] };
 
   async function write(writer: Writer, page: Page): Promise<void> {
-    const isEmpty = page.records.length + page.setAside.length === 0;
     doubtful.add(page.number);
-    if (isEmpty) await writer.remove(partKey(PAGES.name, page.number));
-    else await writePart(writer, PAGES, page);
+    await writePart(writer, PAGES, page);
     doubtful.delete(page.number);
     pages.set(page.number, page);
   }
 
   // A task for each page, so that a session which starts meanwhile waits for one page at most.
   async function storeUpgraded(): Promise<void> {
-    for (const number of found.upgraded)
-      await storage.queue.run('upgrade', (writer) => write(writer, pageAt(number)));
+    for (const number of found.upgraded) {
+      const store = (writer: Writer): Promise<void> => writePart(writer, PAGES, pageAt(number));
+      // A page says the same in either format, so the rest can wait for another launch.
+      if (!(await storage.queue.run('upgrade', store))) return;
+    }
   }
   void storeUpgraded();
 
@@ -60,9 +66,8 @@ export async function openSessionPages(storage: Storage): Promise<SessionPages> 
     },
     async change(writer, change) {
       for (const page of pages.values()) {
-        const changed = page.records.map(change);
-        if (changed.every((session, index) => session === page.records[index])) continue;
-        await write(writer, { ...page, records: changed.filter((session) => !!session) });
+        const changed = applyChange(page.records, change);
+        if (changed) await write(writer, { ...page, records: unpairLoners(changed) });
       }
     },
     async dropSetAside(writer) {

@@ -29,6 +29,8 @@ export interface Storage {
   queue: WriteQueue;
   damage: StoreApi<readonly Damage[]>;
   reportDamage(damage: Damage): void;
+  /** The values that could not be read at all. Any of them may read again at a later launch. */
+  unreadValues(): Damage[];
   /** Every collection's parts, but for the saved sessions, which can take years of room. */
   partsAtLaunch: readonly FetchedPart[];
   fetchSessionPages(): Promise<FetchedPart[]>;
@@ -79,21 +81,27 @@ export async function openStorage(device: Device): Promise<Storage> {
     keys.includes(FORMAT_KEY) ? fetch(FORMAT_KEY) : undefined,
     fetchParts(COLLECTIONS.filter((collection) => collection !== 'sessions')),
   ]);
-  if (versionOf(format) > FORMAT_VERSION) throw new NewerFormatError();
+  let isFormatStored = versionOf(format) === FORMAT_VERSION;
+  // The values have a say too, since the format's own key may be damaged.
+  const versions = [format, ...partsAtLaunch.map(({ content }) => content)].map(versionOf);
+  if (!isFormatStored && Math.max(...versions) > FORMAT_VERSION) throw new NewerFormatError();
 
-  const queue = createWriteQueue(device);
-  // The first write, so that an older app keeps out of whatever follows.
-  if (versionOf(format) < FORMAT_VERSION)
-    void queue.run('format', (writer) => writer.set(FORMAT_KEY, { version: FORMAT_VERSION }));
+  // Nothing is stored before the format's number, so that an older app keeps out.
+  async function set(key: string, value: string): Promise<void> {
+    if (!isFormatStored) await store.set(FORMAT_KEY, JSON.stringify({ version: FORMAT_VERSION }));
+    isFormatStored = true;
+    await store.set(key, value);
+  }
 
   const damage = createStore<readonly Damage[]>(() => []);
   return {
-    queue,
+    queue: createWriteQueue({ set, remove: (key) => store.remove(key) }, log),
     damage,
     reportDamage(found) {
       log('Damaged data was set aside', found);
       damage.setState((known) => [...known, found], true);
     },
+    unreadValues: () => damage.getState().filter(({ extent }) => extent === 'value'),
     partsAtLaunch,
     fetchSessionPages: () => fetchParts(['sessions']),
     impactOwnersAtLaunch: index.impactOwners,

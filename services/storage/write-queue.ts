@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Device } from '@/services/ports';
+import type { Device, KeyValueStore } from '@/services/ports';
 
 /** The only way to write. The queue hands it to its tasks, so nothing can write out of turn. */
 export interface Writer {
@@ -32,7 +32,10 @@ function refuse(cause: unknown): never {
  * A failed task steps aside until it is retried or another of its name replaces it. Were it to
  * hold up the queue, a full store could never be emptied.
  */
-export function createWriteQueue({ store, log }: Pick<Device, 'store' | 'log'>): WriteQueue {
+export function createWriteQueue(
+  store: Pick<KeyValueStore, 'set' | 'remove'>,
+  log: Device['log'],
+): WriteQueue {
   const failure = createStore<WriteFailure | undefined>(() => undefined);
   const failed = new Map<string, { task: Task; why: WriteFailure }>();
   let last: Promise<unknown> = Promise.resolve();
@@ -53,9 +56,9 @@ export function createWriteQueue({ store, log }: Pick<Device, 'store' | 'log'>):
       await task(writer);
       failed.delete(name);
     } catch (error) {
-      if (!failed.has(name)) log(`Could not store "${name}"`, error);
       const why: WriteFailure =
         error instanceof StoreError ? { kind: 'store' } : { kind: 'bug', error };
+      if (failed.get(name)?.why.kind !== why.kind) log(`Could not store "${name}"`, error);
       failed.set(name, { task, why });
     }
     failure.setState([...failed.values()].at(-1)?.why, true);
