@@ -13,9 +13,15 @@ export interface ErrandLock {
   noteActivity(): void;
 }
 
-export function createErrandLock(activity: AppActivity): ErrandLock {
+interface LockWithKeys extends ErrandLock {
+  /** Taken before a slow check. It opens the lock, unless the errand has been left meanwhile. */
+  keyFor(errand: string | undefined): () => void;
+}
+
+export function createErrandLock(activity: AppActivity): LockWithKeys {
   const openFor = createStore<string | undefined>(() => undefined);
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
+  let closings = 0;
 
   function open(errand: string | undefined): void {
     clearTimeout(idleTimer);
@@ -23,8 +29,16 @@ export function createErrandLock(activity: AppActivity): ErrandLock {
     openFor.setState(errand);
   }
 
-  const close = (): void => open(undefined);
+  function close(): void {
+    closings += 1;
+    open(undefined);
+  }
+
+  function keyFor(errand: string | undefined): () => void {
+    const closingsBefore = closings;
+    return () => closings === closingsBefore && open(errand);
+  }
 
   activity.onChange((inForeground) => !inForeground && close());
-  return { openFor, open, close, noteActivity: () => open(openFor.getState()) };
+  return { openFor, open, close, keyFor, noteActivity: () => open(openFor.getState()) };
 }

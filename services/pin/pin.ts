@@ -44,8 +44,15 @@ export interface PinService {
   waitForRemoval(onTick: (secondsLeft: number) => void): () => void;
 }
 
+/** A PIN with no recovery code only stood in for a record that could not be read. */
+function join(earlier: PinRecord, later: PinRecord): PinRecord {
+  const { isSet, recoveryHash, wrongTries, waitSec } = later;
+  return isSet && !recoveryHash ? { ...earlier, wrongTries, waitSec } : later;
+}
+
 export async function openPin(storage: Storage, device: Device): Promise<PinService> {
-  const stored = openCollection(storage, { name: 'pin', codec: plainCodec<PinRecord>(format.pin) });
+  const codec = plainCodec<PinRecord>(format.pin);
+  const stored = openCollection(storage, { name: 'pin', codec, join });
   const hashes = pinHashes(device);
   const lock = createErrandLock(device.activity);
 
@@ -74,11 +81,12 @@ export async function openPin(storage: Storage, device: Device): Promise<PinServ
 
   // The write of the record is the one moment at which the PIN and its code change.
   async function choose(pin: string, errand?: string): Promise<string | undefined> {
+    const openLock = lock.keyFor(errand);
     const former = state.getState();
     const slot = otherSlot(former.slot);
     if (!(await stored.ensureStored()) || !(await hashes.write(slot, pin))) return undefined;
     const code = Array.from(device.randomBytes(RECOVERY_DIGITS), (byte) => byte % 10).join('');
-    lock.open(errand);
+    openLock();
     if (await set({ ...NO_PIN, isSet: true, slot, recoveryHash: saltedHash(device, code) })) {
       await hashes.clear(former.slot);
       return code.replace(/\d{4}(?=\d)/g, '$& ');
@@ -92,13 +100,14 @@ export async function openPin(storage: Storage, device: Device): Promise<PinServ
   }
 
   async function unlock(pin: string, errand: string): Promise<PinVerdict> {
+    const openLock = lock.keyFor(errand);
     const hash = await hashes.read(state.getState().slot);
     const record = state.getState();
     if (record.waitSec > 0) return 'waiting';
     if (!hash) return 'unavailable';
     if (matchesHash(pin, hash)) {
       if (record.wrongTries > 0) void set({ ...record, wrongTries: 0 });
-      lock.open(errand);
+      openLock();
       return 'right';
     }
     const wrongTries = record.wrongTries + 1;

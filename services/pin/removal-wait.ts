@@ -22,15 +22,17 @@ export function startRemovalWait(
     timer = setInterval(() => {
       const secondsLeft = REMOVAL_WAIT_SEC - Math.round((clock.monotonic() - since) / 1000);
       if (secondsLeft > 0) return onTick(secondsLeft);
-      setCounting(false);
+      stop();
       onDone();
     }, 1000);
   }
 
-  setCounting(true);
-  const stopListening = activity.onChange(setCounting);
-  return () => {
+  function stop(): void {
     stopListening();
     setCounting(false);
-  };
+  }
+
+  const stopListening = activity.onChange(setCounting);
+  setCounting(true);
+  return stop;
 }
