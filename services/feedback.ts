@@ -26,10 +26,12 @@ type Outcome = Pick<FeedbackMessage, 'status' | 'refusedWith'>;
 async function deliver(
   sender: FeedbackSender,
   { id, text, createdAt }: FeedbackMessage,
+  log: Device['log'],
 ): Promise<Outcome> {
   try {
     return { status: await sender.send({ id, text, createdAt }) };
   } catch (error) {
+    log('Could not send a message', error);
     return error instanceof FeedbackRefused
       ? { status: 'failed', refusedWith: error.status }
       : { status: 'queued' };
@@ -45,7 +47,9 @@ export function openFeedback(storage: Storage, device: Device): FeedbackService 
   let lastRound = Promise.resolve();
 
   function mark(id: string, { status, refusedWith }: Outcome): void {
-    void messages.set(all().map((one) => (one.id === id ? { ...one, status, refusedWith } : one)));
+    void messages.update((one) =>
+      one.id === id && one.status !== 'sent' ? { ...one, status, refusedWith } : one,
+    );
   }
 
   async function sendQueued(): Promise<void> {
@@ -53,7 +57,9 @@ export function openFeedback(storage: Storage, device: Device): FeedbackService 
     if (!sender || !next) return;
     delivery.setState({ sending: true });
     if (!(await messages.ensureStored())) return;
-    const outcome = await deliver(sender, next);
+    const wasRemovedMeanwhile = all().every(({ id }) => id !== next.id);
+    if (wasRemovedMeanwhile) return sendQueued();
+    const outcome = await deliver(sender, next, device.log);
     if (outcome.status === 'queued') return;
     mark(next.id, outcome);
     await sendQueued();
