@@ -1,12 +1,16 @@
+import { sessionCodec } from '@/services/storage/codecs/sessions';
 import {
   addPupil,
+  against,
+  failureOf,
   failWrites,
   idsWithStoredBalls,
   isFailing,
   launch,
+  mendAndRetry,
   mendWrites,
   namesOf,
-  openOf,
+  openIds,
   playAndSave,
   playToResults,
   relaunch,
@@ -37,8 +41,7 @@ describe('a refused write', () => {
     expect(namesOf(app)).toEqual(['Zoé', 'Hugo']);
     expect(isFailing(app)).toBe(true);
 
-    mendWrites(app);
-    await app.storage.queue.retry();
+    await mendAndRetry(app);
     expect(isFailing(app)).toBe(false);
     expect(namesOf(await relaunch(app))).toEqual(['Zoé', 'Hugo']);
   });
@@ -49,10 +52,9 @@ describe('a refused write', () => {
       failWrites(app, keys);
       const id = playToResults(app, addPupil(app, 'Hugo'));
       expect(await app.live.save()).toBe(false);
-      expect([openOf(app)?.id, savedIds(app)]).toEqual([id, []]);
+      expect([openIds(app), savedIds(app)]).toEqual([[id], []]);
 
-      mendWrites(app);
-      await app.storage.queue.retry();
+      await mendAndRetry(app);
       expect(await workIn(await relaunch(app))).toMatchObject({ saved: [{ id }], open: undefined });
     },
   );
@@ -66,6 +68,53 @@ describe('a refused write', () => {
     expect(await app.sessions.remove(id)).toBe(false);
     expect(await workIn(app)).toEqual(before);
   });
+
+  it("of the second player's balls saves neither player until Retry", async () => {
+    playToResults(app, zoe, against(addPupil(app, 'Hugo')));
+    const pair = openIds(app);
+    failWrites(app, new RegExp(pair[1]!));
+    expect(await app.live.save()).toBe(false);
+    expect([savedIds(app), idsWithStoredBalls(await relaunch(app))]).toEqual([[], []]);
+
+    await mendAndRetry(app);
+    expect((await workIn(await relaunch(app))).saved.map(({ id }) => id)).toEqual(pair);
+  });
+
+  it('of a deletion is finished by Retry', async () => {
+    const id = await playAndSave(app, zoe);
+    failWrites(app);
+    await app.sessions.remove(id);
+    await mendAndRetry(app);
+    expect([savedIds(app), isFailing(app)]).toEqual([[], false]);
+    expect(storedText(app)).not.toContain(id);
+  });
+});
+
+describe('the cause of a failed Save', () => {
+  const bug = new TypeError('undefined is not a function');
+  let id: string;
+
+  beforeEach(async () => {
+    id = playToResults(app, zoe);
+    await settle();
+  });
+
+  it('is the store when it refuses, with its own error logged', async () => {
+    app.store.capacityBytes = app.store.usedBytes;
+    await app.live.save();
+    expect(failureOf(app)).toEqual({ kind: 'store' });
+    expect(app.device.logged).toMatchObject([{ cause: { cause: new Error('The store is full') } }]);
+  });
+
+  it('is a bug when the code throws, which is logged and loses nothing', async () => {
+    jest.spyOn(sessionCodec, 'encode').mockImplementationOnce(() => {
+      throw bug;
+    });
+    expect(await app.live.save()).toBe(false);
+    expect(failureOf(app)).toEqual({ kind: 'bug', error: bug });
+    expect(app.device.logged).toMatchObject([{ cause: bug }]);
+    expect(openIds(await relaunch(app))).toEqual([id]);
+  });
 });
 
 describe('a Save that fails although its page lands', () => {
@@ -74,8 +123,11 @@ describe('a Save that fails although its page lands', () => {
     failWrites(app, /sessions/, 'failsButLands');
     expect(await app.live.save()).toBe(false);
     const playerId = addPupil(app, 'Hugo');
-    app.live.reassign(playerId);
-    expect(await workIn(await relaunch(app))).toMatchObject({ saved: [], open: { id, playerId } });
+    app.live.reassign(0, playerId);
+    expect(await workIn(await relaunch(app))).toMatchObject({
+      saved: [],
+      open: { sides: [{ sessionId: id, playerId }] },
+    });
   });
 
   describe('and cannot be taken back', () => {
@@ -121,7 +173,7 @@ describe('a Save that fails although its page lands', () => {
     });
 
     it('goes with its erased player', async () => {
-      await app.schoolYear.erase({ of: 'class', className: '4B' });
+      await app.erasure.erase({ of: 'class', className: '4B' });
       expect(storedText(app)).not.toMatch(new RegExp(`${zoe}|${id}`));
     });
   });

@@ -1,8 +1,10 @@
-import { summarise } from '@/rules/session';
+import { sessionsOf } from '@/rules/bout';
 import {
   addPupil,
   isFailing,
   launch,
+  namesOf,
+  openIds,
   openOf,
   playAndSave,
   playToResults,
@@ -14,6 +16,8 @@ import {
 } from '@/test/unit/support/app';
 import { DEEP, times } from '@/test/unit/support/play';
 
+import { VERSION_1 } from './frozen';
+
 let app: App;
 let id: string;
 
@@ -21,14 +25,15 @@ beforeEach(async () => {
   app = await launch();
   const leaver = addPupil(app, 'Hugo', '3A');
   const zoe = addPupil(app, 'Zoé', '4B');
-  for (const taps of times(5, times(60, DEEP))) await playAndSave(app, leaver, taps);
+  app.classes.adoptDrill('4B', 'rear');
+  for (const moves of times(5, times(60, DEEP))) await playAndSave(app, leaver, { moves });
   app.store.capacityBytes = app.store.usedBytes;
-  id = playToResults(app, zoe, times(40, DEEP));
+  id = playToResults(app, zoe, { moves: times(40, DEEP) });
   await settle();
 });
 
 it('lets scoring go on', () => {
-  expect(summarise(openOf(app)!).bonusScore).toBe(120);
+  expect(sessionsOf(openOf(app)!)).toMatchObject([{ bonusScore: 120 }]);
 });
 
 it('keeps the error in view after a Retry that fails', async () => {
@@ -40,7 +45,7 @@ it('keeps the error in view after a Retry that fails', async () => {
 it('does not claim to have saved', async () => {
   expect(await app.live.save()).toBe(false);
   expect(savedIds(app)).not.toContain(id);
-  expect(openOf(app)?.id).toBe(id);
+  expect(openIds(app)).toEqual([id]);
 });
 
 it('still opens, with all that was saved', async () => {
@@ -50,7 +55,7 @@ it('still opens, with all that was saved', async () => {
 
 it('erases an old class, then stores what was waiting for room', async () => {
   await app.live.save();
-  expect(await app.schoolYear.erase({ of: 'class', className: '3A' })).toBe(true);
+  expect(await app.erasure.erase({ of: 'class', className: '3A' })).toBe(true);
   expect(await workIn(await relaunch(app))).toMatchObject({
     players: [{ name: 'Zoé' }],
     saved: [{ id, bonusScore: 120 }],
@@ -64,4 +69,32 @@ it('drops the error with the discarded session', async () => {
   app.live.discard();
   await settle();
   expect(isFailing(app)).toBe(false);
+});
+
+it('erases a pupil whose going frees almost nothing', async () => {
+  const small = await launch();
+  const playerId = addPupil(small, 'Al');
+  await settle();
+  small.store.capacityBytes = small.store.usedBytes;
+  expect(await small.erasure.erase({ of: 'player', playerId })).toBe(true);
+  expect([namesOf(await relaunch(small)), isFailing(small)]).toEqual([[], false]);
+});
+
+describe('with no room for its upgrade', () => {
+  beforeEach(async () => {
+    const store = VERSION_1.storeWith();
+    store.capacityBytes = store.usedBytes;
+    app = await VERSION_1.launch(store);
+  });
+
+  it('opens whole, and says that it cannot write', async () => {
+    expect(await workIn(app)).toEqual(await workIn(await VERSION_1.launch()));
+    expect(isFailing(app)).toBe(true);
+  });
+
+  it('can still be emptied', async () => {
+    expect(await app.erasure.erase({ of: 'everything' })).toBe(true);
+    expect(await workIn(await relaunch(app))).toEqual({ players: [], saved: [] });
+    expect(isFailing(app)).toBe(false);
+  });
 });

@@ -6,6 +6,7 @@ import {
   playAndSave,
   relaunch,
   savedIds,
+  savedOf,
   storedText,
 } from '@/test/unit/support/app';
 
@@ -29,11 +30,18 @@ test('the start reads neither saved sessions nor their balls', async () => {
 test('a Save that comes before the pages are read loses none of them', async () => {
   const { app, pupil, earlier } = await launchUnloaded();
   const later = await playAndSave(app, pupil);
-  expect(savedIds(await relaunch(app)).sort()).toEqual([earlier, later].sort());
+  expect(savedIds(await relaunch(app))).toEqual([earlier, later]);
 });
 
 test('an erasure that comes before the pages are read still reaches them', async () => {
   const { app, pupil, earlier } = await launchUnloaded();
-  await app.schoolYear.erase({ of: 'player', playerId: pupil });
+  await app.erasure.erase({ of: 'player', playerId: pupil });
   expect(storedText(app)).not.toMatch(new RegExp(`${pupil}|${earlier}`));
+});
+
+test('a move that comes before the pages are read finds its session', async () => {
+  const { app, earlier } = await launchUnloaded();
+  const playerId = addPupil(app, 'Hugo');
+  await app.sessions.move(earlier, playerId);
+  expect(savedOf(await relaunch(app))).toMatchObject([{ playerId }]);
 });

@@ -1,22 +1,33 @@
-import * as v from 'valibot';
+import { advance, end, pause, sessionsOf, swapEnds } from '@/rules/bout';
+import { boutCodec } from '@/services/storage/codecs/bouts';
+import { sessionCodec } from '@/services/storage/codecs/sessions';
+import { BOTH, DEEP, running, type Changes } from '@/test/unit/support/play';
+import { anyBout, forAll, upTo } from '@/test/unit/support/properties';
 
-import { pause, summarise } from '@/rules/session';
-import { encodeOpenSession, openSessionSchema } from '@/services/storage/schemas/open-session';
-import { encodeSessionPage, sessionPageSchema } from '@/services/storage/schemas/session-page';
-import { anySession, forAll } from '@/test/unit/support/properties';
+import { readBack } from './read-back';
 
-const throughJson = (value: unknown) => JSON.parse(JSON.stringify(value));
-
-it('gives every ball of an open session the same place, zone and bonus again', () => {
-  forAll(anySession, (session) => {
-    const stored = throughJson(encodeOpenSession(session));
-    expect(v.parse(openSessionSchema, stored)).toEqual(pause(session));
+it('gives every ball of an open bout the same hitter, place, zone and bonus again', () => {
+  forAll(anyBout, (bout) => {
+    expect(readBack(boutCodec, [bout, end(swapEnds(bout))])).toEqual([
+      pause(bout),
+      end(swapEnds(bout)),
+    ]);
   });
 });
 
-it('gives a saved session the same figures again', () => {
-  forAll(anySession, (session) => {
-    const page = [{ ...summarise(session), state: 'saved' as const }];
-    expect(v.parse(sessionPageSchema, throughJson(encodeSessionPage(page)))).toEqual(page);
+it('gives the sessions of a page the same figures again', () => {
+  forAll(upTo(3, anyBout), (bouts) => {
+    const page = bouts.map(end).flatMap(sessionsOf);
+    expect(readBack(sessionCodec, page)).toEqual(page);
   });
+});
+
+it.each<Changes>([
+  { opponent: { kind: 'typed', label: 'The robot' } },
+  { opponent: { kind: 'pupil', playerId: 'Hugo' }, observerId: 'Mei' },
+  { ...BOTH, observerId: 'Mei' },
+])('keeps the lineup %j, and that time ran out', (lineup) => {
+  const bout = { ...advance(running('rear', [DEEP], lineup), 240_000), measuredAt: 0 };
+  expect(readBack(boutCodec, [bout])).toEqual([{ ...bout, endReason: 'timeUp' }]);
+  expect(readBack(sessionCodec, sessionsOf(bout))).toEqual(sessionsOf(bout));
 });

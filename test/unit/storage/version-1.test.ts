@@ -1,30 +1,33 @@
-import { openOf, savedIds, workIn, type App } from '@/test/unit/support/app';
+import { NO_CLASS } from '@/rules/class-names';
+import { damageOf, openOf, savedIds, settingsOf, workIn, type App } from '@/test/unit/support/app';
 
-import { launchVersion1, VERSION_1 } from './version-1';
+import { VERSION_1 } from './frozen';
 
 // Tablets hold data like this. Neither the fixture nor these figures may ever change.
+
+jest.useFakeTimers();
 
 let app: App;
 
 beforeEach(async () => {
-  app = await launchVersion1();
+  app = await VERSION_1.launch();
 });
 
-it('opens whole, and is not rewritten', () => {
-  expect(app.storage.unreadable.getState()).toEqual([]);
-  expect(app.store.values).toEqual(VERSION_1);
-  expect(savedIds(app)).toEqual(['smash', 'exchanges', 'side', 'rear']);
+it('opens whole, with its sessions in the order of play', () => {
+  expect([damageOf(app), app.device.logged]).toEqual([[], []]);
+  expect(savedIds(app)).toEqual(['rear', 'side', 'exchanges', 'smash']);
 });
 
 it.each([
   {
     id: 'rear',
     playerId: 'zoe',
-    opponentLabel: 'Hugo',
+    opponent: { kind: 'typed', label: 'Hugo' },
     startedAt: '2026-09-07T08:10:00.000Z',
     mode: 'bonusDuration',
-    durationSec: 60,
+    limit: { kind: 'time', durationSec: 60 },
     elapsedSec: 60,
+    endReason: 'timeUp',
     bonusScore: 7,
     ratio: 50,
     counts: { landed: 3, out: 1 },
@@ -39,10 +42,11 @@ it.each([
   {
     id: 'side',
     playerId: 'hugo',
-    opponentLabel: undefined,
+    opponent: undefined,
     mode: 'ratio',
-    durationSec: undefined,
+    limit: { kind: 'never' },
     elapsedSec: 95,
+    endReason: 'stopped',
     bonusScore: 6,
     ratio: 33.3,
     placement: { misses: { net: 1, long: 0, wide: 3 }, unplaced: 0 },
@@ -58,8 +62,9 @@ it.each([
   {
     id: 'exchanges',
     layers: ['exchange', 'point', 'winner'],
-    durationSec: 240,
+    limit: { kind: 'time', durationSec: 240 },
     elapsedSec: 12,
+    endReason: 'stopped',
     bonusScore: 9,
     ratio: 66.7,
     counts: { exchange: 1, point: 1, winner: 1, out: 1 },
@@ -99,50 +104,67 @@ it('gives the players', () => {
 it('gives the open session back, paused', () => {
   expect(openOf(app)).toMatchObject({
     state: 'paused',
-    playerId: 'zoe',
-    opponentLabel: 'Mei',
+    sides: [{ sessionId: 'open', playerId: 'zoe', opponent: { kind: 'typed', label: 'Mei' } }],
     layers: ['point', 'winner'],
     elapsedMs: 12345,
-    named: [0],
-    impacts: [
-      { kind: 'winner', bonusApplied: 6 },
-      { kind: 'point', bonusApplied: 2 },
+    balls: [
+      { kind: 'winner', bonusApplied: 6, hitter: 0, named: true },
+      { kind: 'point', bonusApplied: 2, hitter: 0, named: false },
     ],
   });
 });
 
-it("gives the teacher's settings, zones and setups", () => {
-  expect(app.settings.state.getState()).toEqual({
+it("gives the teacher's settings", () => {
+  expect(settingsOf(app)).toEqual({
     language: 'fr',
     soundOn: false,
     tableTurns: 3,
-    thresholds: { rear: [20, 37.5, 60] },
-    pinHint: 'dismissed',
+    'thresholds.rear': [20, 37.5, 60],
+    classInView: '4B',
+    checklistHidden: true,
+    bothPlayers: false,
+    damageSeen: [],
   });
-  expect(app.zones.state.getState()).toMatchObject([
-    {
-      scorerType: 'side',
+});
+
+it.each(['4B', NO_CLASS])(
+  "gives the class %p the teacher's zones, setups and thresholds",
+  (name) => {
+    expect(app.classes.drillOf(name, 'side').zones).toMatchObject({
       sideWidthPct: 25,
       zoneBonuses: { left: 2, right: 4 },
       updatedAt: '2026-09-02T08:00:00.000Z',
+    });
+    expect(app.classes.drillOf(name, 'rear')).toMatchObject({
+      setup: { mode: 'bonusDuration', durationSec: 60, layers: [] },
+      thresholds: [20, 37.5, 60],
+    });
+    expect(app.classes.drillOf(name, 'exchanges')).toMatchObject({
+      setup: { mode: 'ratio', ratioLimit: 'never', layers: ['point', 'winner'] },
+      thresholds: undefined,
+    });
+  },
+);
+
+it("makes those zones and setups each class's own", () => {
+  expect(app.classes.state.getState()).toMatchObject([
+    {
+      id: '4B',
+      drills: { side: { zones: { sideWidthPct: 25 } }, rear: { setup: { durationSec: 60 } } },
     },
-  ]);
-  expect(app.setups.state.getState()).toEqual([
-    { id: 'rear', setup: { mode: 'bonusDuration', durationSec: 60, layers: [] }, className: '4B' },
-    { id: 'exchanges', setup: { mode: 'ratio', layers: ['point', 'winner'] } },
   ]);
 });
 
 it('gives the feedback messages', () => {
   expect(app.feedback.state.getState()).toMatchObject([
     { text: 'Merci !', status: 'sent' },
-    { text: 'Une idée', status: 'failed', error: '400 Bad Request' },
+    { text: 'Une idée', status: 'failed', refusedWith: 400 },
     { text: 'Deux\nlignes 🏓', status: 'queued' },
   ]);
 });
 
 it('still knows the PIN and the recovery code', async () => {
   expect(app.pin.state.getState()).toMatchObject({ isSet: true, wrongTries: 2, waitSec: 0 });
-  expect(await app.pin.unlock('1357')).toBe('right');
+  expect(await app.pin.unlock('1357', 'settings')).toBe('right');
   expect(await app.pin.recover('1111 2222 3333')).toBe(true);
 });
