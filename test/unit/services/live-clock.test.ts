@@ -1,28 +1,43 @@
 import { seededRandom } from '@/dev/sample/random';
-import { launch, openOf, relaunch, type App } from '@/test/unit/support/app';
-import { DEEP, planOf } from '@/test/unit/support/play';
+import {
+  addPupil,
+  launch,
+  openOf,
+  play,
+  relaunch,
+  savedOf,
+  startBout,
+  type App,
+} from '@/test/unit/support/app';
+import { DEEP, lasting, seriesOf, times } from '@/test/unit/support/play';
 
 const HOUR = 3_600_000;
 
 let app: App;
+let zoe: string;
 /** Time that passed without any timer firing, as on a busy device. */
 let stalledMs: number;
 
 const wait = (ms: number) => jest.advanceTimersByTime(ms);
-const startFor = (durationSec: number) => app.live.start(planOf('smash', { durationSec }));
+const startFor = (durationSec: number) => startBout(app, 'smash', zoe, lasting(durationSec));
 
 beforeEach(async () => {
   jest.useFakeTimers();
   stalledMs = 0;
-  const clock = { now: () => new Date(), monotonic: () => performance.now() + stalledMs };
+  const clock = {
+    now: () => new Date(),
+    monotonic: () => performance.now() + stalledMs,
+    sleep: async () => {},
+  };
   app = await launch(undefined, { clock });
+  zoe = addPupil(app, 'Zoé');
 });
 
 describe('the clock', () => {
   it('moves on each whole second, whenever the taps come', () => {
     startFor(60);
     wait(1400);
-    app.live.tap(DEEP);
+    play(app, DEEP);
     wait(600);
     expect(openOf(app)?.elapsedMs).toBe(2000);
   });
@@ -30,8 +45,8 @@ describe('the clock', () => {
   it('refuses a tap past the deadline even when the timer is late', () => {
     startFor(60);
     stalledMs = 60_000;
-    app.live.tap(DEEP);
-    expect(openOf(app)).toMatchObject({ state: 'finished', impacts: [] });
+    play(app, DEEP);
+    expect(openOf(app)).toMatchObject({ state: 'finished', balls: [] });
     expect(app.device.noticed).toMatchObject({ beeps: 1, pulses: [] });
   });
 
@@ -96,9 +111,9 @@ describe('the clock', () => {
 describe('the beep', () => {
   it('sounds once at time-up, and again in the next session', async () => {
     startFor(60);
-    app.live.tap(DEEP);
+    play(app, DEEP);
     wait(HOUR);
-    app.live.press('smashLost');
+    play(app, 'smashLost');
     app.live.end();
     await app.live.save();
     expect(app.device.noticed.beeps).toBe(1);
@@ -127,4 +142,35 @@ it('keeps the screen awake only while the clock runs', () => {
     return device.noticed.awake;
   });
   expect(awake).toEqual([true, false, true, false]);
+});
+
+describe("a series' last ball", () => {
+  beforeEach(() => {
+    startBout(app, 'rear', zoe, seriesOf(5, 3));
+    wait(7000);
+    play(app, ...times(5, DEEP));
+    wait(HOUR);
+  });
+
+  it('stops the clock and the table, and beeps once', () => {
+    play(app, DEEP);
+    expect(openOf(app)).toMatchObject({ elapsedMs: 7000, balls: times(5, DEEP) });
+    expect(app.device.noticed).toMatchObject({ beeps: 1, awake: false });
+  });
+
+  it('can be undone, and the clock goes on from where it stopped', () => {
+    play(app, 'undo');
+    wait(2000);
+    expect(openOf(app)?.elapsedMs).toBe(9000);
+  });
+
+  it('still completes the series after a restart, with no second beep', async () => {
+    const next = await relaunch(app);
+    next.live.end();
+    await next.live.save();
+    expect(savedOf(next)).toMatchObject([
+      { limit: { balls: 5, goal: 3 }, endReason: 'seriesDone', elapsedSec: 7 },
+    ]);
+    expect(next.device.noticed.beeps).toBe(0);
+  });
 });

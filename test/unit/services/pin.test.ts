@@ -3,6 +3,7 @@ import {
   addPupil,
   failWrites,
   launch,
+  mendAndRetry,
   namesOf,
   relaunch,
   relaunchJammed,
@@ -12,6 +13,8 @@ import {
 import { times } from '@/test/unit/support/play';
 
 const PIN = '2468';
+const ERRAND = 'settings';
+const MINUTE = 60_000;
 const SECRET = 'rebond.pin';
 const RECORD = 'rebond:pin:0';
 
@@ -20,10 +23,11 @@ let secrets: PhoneStore;
 let recoveryCode: string;
 
 const recordOf = ({ pin }: App) => pin.state.getState();
-const isUnlocked = () => app.pin.unlocked.getState();
+const openErrand = () => app.pin.lock.openFor.getState();
+const enter = (pin: string) => app.pin.unlock(pin, ERRAND);
 
 async function guessWrong(count: number) {
-  for (const guess of times(count, '0000')) expect(await app.pin.unlock(guess)).toBe('wrong');
+  for (const guess of times(count, '0000')) expect(await enter(guess)).toBe('wrong');
 }
 
 beforeEach(async () => {
@@ -44,7 +48,7 @@ describe('what is stored', () => {
     const hash = secrets.values.get(SECRET)!;
     expect(storedText(app)).not.toContain(hash);
     await app.pin.choose(PIN);
-    expect(secrets.values.get(SECRET)).not.toBe(hash);
+    expect([...secrets.values.values()]).toEqual([expect.not.stringContaining(hash)]);
   });
 
   it('ignores a hash that outlived an uninstall', async () => {
@@ -54,44 +58,113 @@ describe('what is stored', () => {
   it('keeps the PIN usable when its removal could not be stored', async () => {
     failWrites(app);
     await app.pin.remove();
-    expect(await (await relaunch(app)).pin.unlock(PIN)).toBe('right');
+    app = await relaunch(app);
+    expect(await enter(PIN)).toBe('right');
   });
 });
 
 describe('the lock', () => {
-  it('opens to the right PIN, and closes when the last guarded screen is left', async () => {
-    const [leaveScreen, leaveDialog] = [app.pin.hold(), app.pin.hold()];
+  it('opens to the right PIN for one errand, and closes when it is left', async () => {
     await guessWrong(1);
-    expect(isUnlocked()).toBe(false);
-    await app.pin.unlock(PIN);
-    leaveDialog();
-    expect(isUnlocked()).toBe(true);
-    leaveScreen();
-    expect(isUnlocked()).toBe(false);
+    expect(openErrand()).toBeUndefined();
+    await app.pin.unlock(PIN, 'setup');
+    expect(openErrand()).toBe('setup');
+    await app.pin.unlock(PIN, 'class');
+    expect(openErrand()).toBe('class');
+    app.pin.lock.close();
+    expect(openErrand()).toBeUndefined();
+  });
+
+  it('is open for the errand in which the PIN was chosen', async () => {
+    await app.pin.choose('1357', ERRAND);
+    expect(openErrand()).toBe(ERRAND);
   });
 
   it('closes in the background', async () => {
-    app.pin.hold();
-    await app.pin.unlock(PIN);
+    await enter(PIN);
     app.device.activity.emit(false);
-    expect(isUnlocked()).toBe(false);
+    app.device.activity.emit(true);
+    expect(openErrand()).toBeUndefined();
   });
 
-  it('stays closed if the screen is left while the PIN is being checked', async () => {
-    const leave = app.pin.hold();
-    const verdict = app.pin.unlock(PIN);
+  it('closes two minutes after the last touch, and a touch does not open it again', async () => {
+    await enter(PIN);
+    jest.advanceTimersByTime(MINUTE);
+    app.pin.lock.noteActivity();
+    jest.advanceTimersByTime(2 * MINUTE - 1);
+    expect(openErrand()).toBe(ERRAND);
+    jest.advanceTimersByTime(1);
+    app.pin.lock.noteActivity();
+    expect(openErrand()).toBeUndefined();
+  });
+
+  it.each([
+    ['screen', () => app.pin.lock.close()],
+    ['app', () => app.device.activity.emit(false)],
+  ])('stays closed if the %s is left while the PIN is being checked', async (_, leave) => {
+    const verdict = enter(PIN);
     leave();
-    expect([await verdict, isUnlocked()]).toEqual(['right', false]);
+    expect([await verdict, openErrand()]).toEqual(['right', undefined]);
+  });
+
+  it('still opens if the screen is touched while the PIN is being checked', async () => {
+    const verdict = enter(PIN);
+    app.pin.lock.noteActivity();
+    expect([await verdict, openErrand()]).toEqual(['right', ERRAND]);
   });
 });
 
-describe('the wait', () => {
+describe('a change of PIN', () => {
+  it('voids the old one, and leaves one hash', async () => {
+    const code = await app.pin.choose('1357');
+    app = await relaunch(app);
+    expect([await enter(PIN), await enter('1357'), secrets.values.size]).toEqual([
+      'wrong',
+      'right',
+      1,
+    ]);
+    expect(await app.pin.recover(code!)).toBe(true);
+  });
+
+  describe.each(['refused', 'failsButLands'] as const)('whose write ends as %p', (outcome) => {
+    beforeEach(async () => {
+      failWrites(app, /pin/, outcome);
+      for (const pin of ['1357', '9753']) expect(await app.pin.choose(pin)).toBeUndefined();
+    });
+
+    it.each([
+      ['at once', async () => app],
+      ['after a restart', () => relaunch(app)],
+      ['after Retry and a restart', () => mendAndRetry(app).then(() => relaunch(app))],
+    ])('gives no code, and the old PIN and code hold %s', async (_, goOn) => {
+      app = await goOn();
+      expect([await enter('1357'), await enter(PIN)]).toEqual(['wrong', 'right']);
+      expect(await app.pin.recover(recoveryCode)).toBe(true);
+    });
+  });
+
+  it('leaves the old PIN and code in force if the app is killed before its record is stored', async () => {
+    app.store.outcomeOf = () => new Promise(() => {});
+    void app.pin.choose('1357');
+    app = await relaunch(app);
+    expect([await enter(PIN), await app.pin.recover(recoveryCode)]).toEqual(['right', true]);
+  });
+
+  it('leaves a device with no PIN open if the first one cannot be stored', async () => {
+    app = await launch();
+    failWrites(app);
+    expect(await app.pin.choose(PIN)).toBeUndefined();
+    expect([app, await relaunch(app)].map(recordOf)).toMatchObject(times(2, { isSet: false }));
+  });
+});
+
+describe('the wait after wrong tries', () => {
   it('refuses even the right PIN for 30 s after five wrong tries', async () => {
     await guessWrong(5);
     jest.advanceTimersByTime(29_999);
-    expect(await app.pin.unlock(PIN)).toBe('waiting');
+    expect(await enter(PIN)).toBe('waiting');
     jest.advanceTimersByTime(1);
-    expect(await app.pin.unlock(PIN)).toBe('right');
+    expect(await enter(PIN)).toBe('right');
   });
 
   it('survives a restart and a new date, and then grows', async () => {
@@ -107,13 +180,13 @@ describe('the wait', () => {
 
   it('counts only wrong tries in a row', async () => {
     await guessWrong(4);
-    await app.pin.unlock(PIN);
+    await enter(PIN);
     await guessWrong(4);
     expect(recordOf(app).waitSec).toBe(0);
   });
 
   it('holds for tries that overlap', async () => {
-    const verdicts = await Promise.all([...times(5, '0000'), PIN].map(app.pin.unlock));
+    const verdicts = await Promise.all([...times(5, '0000'), PIN].map(enter));
     expect(verdicts).toEqual([...times(5, 'wrong'), 'waiting']);
   });
 });
@@ -126,6 +199,15 @@ describe('the recovery code', () => {
     jest.advanceTimersByTime(60_000);
     const next = await relaunch(app);
     expect([recordOf(next).isSet, secrets.values.size, namesOf(next)]).toEqual([false, 0, ['Zoé']]);
+  });
+
+  it('is named as what removed the PIN, until one is set', async () => {
+    await app.pin.recover(recoveryCode);
+    app = await relaunch(app);
+    expect(recordOf(app).removedBy).toBe('code');
+    await app.pin.choose(PIN);
+    await app.pin.remove();
+    expect(recordOf(app).removedBy).toBeUndefined();
   });
 
   it('is replaced when the PIN changes', async () => {
@@ -143,7 +225,7 @@ describe('a secure store', () => {
     await spoil();
     secrets.outcomeOf = () => 'refused';
     app = await relaunch(app);
-    expect(await app.pin.unlock(PIN)).toBe('unavailable');
+    expect(await enter(PIN)).toBe('unavailable');
     expect(recordOf(app)).toMatchObject({ isSet: true, wrongTries: 0 });
     await app.pin.recover(recoveryCode);
     expect(recordOf(await relaunch(app)).isSet).toBe(false);
@@ -152,7 +234,7 @@ describe('a secure store', () => {
   it('that refuses a new PIN leaves the old one and its code in force', async () => {
     secrets.outcomeOf = () => 'refused';
     expect(await app.pin.choose('1357')).toBeUndefined();
-    expect(await app.pin.unlock(PIN)).toBe('right');
+    expect(await enter(PIN)).toBe('right');
     expect(await app.pin.recover(recoveryCode)).toBe(true);
   });
 });
@@ -161,7 +243,7 @@ describe('a damaged record', () => {
   it('leaves the PIN in force, with its waits', async () => {
     await app.store.set(RECORD, '{"isSet":');
     app = await relaunch(app);
-    expect(await app.pin.unlock(PIN)).toBe('right');
+    expect(await enter(PIN)).toBe('right');
     await guessWrong(5);
     expect(recordOf(await relaunch(app))).toMatchObject({ isSet: true, waitSec: 30 });
   });
@@ -169,6 +251,12 @@ describe('a damaged record', () => {
   it('locks nobody out when the hash is gone too', async () => {
     await secrets.remove(SECRET);
     expect(recordOf(await relaunchJammed(app, RECORD)).isSet).toBe(false);
+  });
+
+  it('does not bring back a PIN that was removed meanwhile', async () => {
+    app = await relaunchJammed(app, RECORD);
+    await app.pin.remove();
+    expect(recordOf(await relaunch(app)).isSet).toBe(false);
   });
 
   it('gives the recovery code back if it can be read again', async () => {
