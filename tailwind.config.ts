@@ -2,10 +2,10 @@ import { join } from 'node:path';
 import type { Config } from 'tailwindcss';
 
 import { colors } from './constants/colors';
-import { fonts } from './constants/fonts';
+import { fonts, fontSizes } from './constants/fonts';
 
 // In points rather than rem, so that large text grows the words and not the gutters.
-const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10, 12, 14, 16, 20, 24, 36, 72];
+const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 9, 10, 12, 14, 16, 20, 24, 36, 44, 72];
 
 export default {
   // Absolute, because the entries in dev/ are projects of their own.
@@ -18,10 +18,10 @@ export default {
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     fontFamily: fonts,
-    spacing: Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])),
-    boxShadow: { card: '0 1px 4px rgba(38, 38, 39, 0.06)' },
-    // Android's shadow. NativeWind would take the blur, which is heavy and black before Android 9.
-    elevation: { card: '1' },
+    fontSize: Object.fromEntries(
+      Object.entries(fontSizes).map(([name, [size, line]]) => [name, [`${size}px`, `${line}px`]]),
+    ),
+    spacing: { px: '1px', ...Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])) },
     extend: { maxWidth: { dialog: '460px', reading: '720px', page: '1100px' } },
   },
 } satisfies Config;

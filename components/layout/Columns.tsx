@@ -6,9 +6,9 @@ import { useScreenShape } from '@/hooks/useScreenShape';
 /** Side by side on a wide screen, one above the other otherwise. */
 export function Columns({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
   const { wide } = useScreenShape();
-  const column = wide ? 'flex-1 gap-2' : 'gap-2';
+  const column = wide ? 'flex-1 gap-3' : 'gap-3';
   return (
-    <View className={wide ? 'flex-row items-start gap-4' : 'gap-2'}>
+    <View className={wide ? 'flex-row items-start gap-4' : 'gap-3'}>
       <View className={column}>{first}</View>
       <View className={column}>{second}</View>
     </View>

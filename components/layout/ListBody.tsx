@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
+import { FlatList, useWindowDimensions, type FlatListProps } from 'react-native';
 
-/** A screen's body for a list too long to draw at once. */
+const SHORTEST_ROW = 56;
+
+/** A screen's body for a list too long to draw at once. It starts with a screenful of rows. */
 export function ListBody<Item>(props: FlatListProps<Item>): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <FlatList
-      initialNumToRender={9}
+      initialNumToRender={Math.floor(height / SHORTEST_ROW) - 2}
       maxToRenderPerBatch={5}
       windowSize={5}
-      contentContainerClassName="w-full max-w-reading grow self-center px-4 pb-4 pt-3"
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="w-full max-w-page grow self-center px-4 pb-4"
       {...props}
     />
   );

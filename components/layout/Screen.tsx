@@ -8,17 +8,17 @@ export interface ScreenProps extends TopBarProps {
   children: ReactNode;
 }
 
-/** A fixed white header, a grey body, and the main action in a fixed footer. */
+/** A large title on the page, a body, and the main action in a fixed bar. */
 export function Screen({ footer, children, ...header }: ScreenProps): ReactElement {
   return (
-    <View className="flex-1 bg-background-50">
+    <View className="flex-1 bg-page">
       <TopBar {...header} />
       <View role="main" className="flex-1">
         {children}
       </View>
-      {footer !== undefined && (
-        <View className="border-t border-outline-100 bg-background-0 py-2.5">
-          <View className="w-full max-w-reading flex-row flex-wrap items-center gap-2 self-center px-4">
+      {footer && (
+        <View className="border-t border-line-subtle bg-card py-2.5">
+          <View className="w-full max-w-page flex-row flex-wrap items-center justify-end gap-2 self-center px-4">
             {footer}
           </View>
         </View>

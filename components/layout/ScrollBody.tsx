@@ -1,22 +1,14 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
-interface ScrollBodyProps {
-  /** Keeps a readable measure on a tablet, rather than making room for columns. */
-  reading?: boolean;
-  ref?: Ref<ScrollView>;
-  children: ReactNode;
-}
+import { FormScrollView } from '@/components/ui/FormScrollView';
 
-export function ScrollBody({ reading, ref, children }: ScrollBodyProps): ReactElement {
+export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView
-      ref={ref}
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       className="flex-1"
-      contentContainerClassName={`w-full grow gap-2 self-center px-4 pb-6 pt-3 ${reading ? 'max-w-reading' : 'max-w-page'}`}
+      contentContainerClassName="w-full max-w-page grow gap-3 self-center px-4 pb-6 pt-1"
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }

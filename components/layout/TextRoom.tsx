@@ -6,10 +6,10 @@ import { useTextScale } from '@/components/ui/TextScale';
 interface TextRoomProps extends ViewProps {
   /** In points, at the normal text size. */
   atLeast: number;
-  share?: number;
 }
 
 /** The flexible part of a wrapping row. Its neighbours drop below before its words would break. */
-export function TextRoom({ atLeast, share = 1, ...props }: TextRoomProps): ReactElement {
-  return <View style={{ flex: share, minWidth: atLeast * useTextScale() }} {...props} />;
+export function TextRoom({ atLeast, ...props }: TextRoomProps): ReactElement {
+  const flexBasis = atLeast * useTextScale();
+  return <View style={{ flexBasis, flexGrow: 1, flexShrink: 1 }} {...props} />;
 }

@@ -2,22 +2,24 @@ import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { useCalendarDay } from '@/hooks/useCalendarDay';
 import { createWords, WordsContext } from '@/hooks/useWords';
 import { createTranslator } from '@/i18n/translator';
 import type { Language } from '@/rules/language';
-import type { Clock } from '@/services/ports';
+import type { Device } from '@/services/ports';
 
 interface WordsProviderProps {
   language: Language;
-  clock: Clock;
+  device: Device;
   children: ReactNode;
 }
 
-/** The one subscription to the language, rather than one in every row of a list. */
-export function WordsProvider({ language, clock, children }: WordsProviderProps): ReactElement {
+/** The one subscription to the language and the date, rather than one in every row of a list. */
+export function WordsProvider({ language, device, children }: WordsProviderProps): ReactElement {
   const [translator] = useState(() => createTranslator(language));
   const { t } = useTranslation(undefined, { i18n: translator, lng: language });
-  const words = useMemo(() => createWords(t, language, clock), [t, language, clock]);
+  const today = useCalendarDay(device);
+  const words = useMemo(() => createWords(t, language, today), [t, language, today]);
 
   // Screen readers in a browser take their voice from the page's language.
   useEffect(() => {

@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useTransition, type ReactElement, type ReactNode } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import { useBusyAction } from '@/hooks/useBusyAction';
+import { useToast } from '@/components/ui/Toast';
 
 import { FormDialog } from './FormDialog';
 
@@ -12,8 +12,11 @@ interface ConfirmationProps {
   /** The action loses nothing, so it is not shown in red. */
   harmless?: boolean;
   disabled?: boolean;
+  /** Gives `false` if it failed. */
   onConfirm: () => unknown;
-  /** Called on Cancel, and once the action is done. */
+  /** The toast that says it worked. */
+  doneMessage?: string;
+  /** Called on Cancel, and once the action is over. */
   onClose: () => void;
   children?: ReactNode;
 }
@@ -26,13 +29,15 @@ export function Confirmation({
   harmless,
   disabled,
   onConfirm,
+  doneMessage,
   onClose,
   children,
 }: ConfirmationProps): ReactElement {
-  const [busy, run] = useBusyAction();
+  const toast = useToast();
+  const [busy, whileBusy] = useTransition();
 
   async function act(): Promise<void> {
-    await onConfirm();
+    if ((await onConfirm()) !== false && doneMessage) toast({ message: doneMessage });
     onClose();
   }
 
@@ -45,7 +50,7 @@ export function Confirmation({
         label: actionLabel,
         variant: harmless ? 'solid' : 'danger',
         disabled,
-        onPress: () => run(act),
+        onPress: () => whileBusy(act),
         testID: 'confirm',
       }}
     >

@@ -1,22 +1,23 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Hint, Text, type TextProps } from '@/components/ui/Text';
+import { Hint, Strong, type TextSize } from '@/components/ui/Text';
 
 interface FigureProps {
-  label: string;
-  value: string;
-  size?: TextProps['variant'];
+  label: ReactNode;
+  size: TextSize;
   testID?: string;
+  className?: string;
+  children: ReactNode;
 }
 
-export function Figure({ label, value, size = 'heading', testID }: FigureProps): ReactElement {
+export function Figure({ label, size, testID, className, children }: FigureProps): ReactElement {
   return (
-    <View>
-      <Hint>{label}</Hint>
-      <Text variant={size} testID={testID}>
-        {value}
-      </Text>
+    <View className={className}>
+      <Hint size={size === 'display' || size === 'hero' ? 'small' : 'caption'}>{label}</Hint>
+      <Strong size={size} testID={testID}>
+        {children}
+      </Strong>
     </View>
   );
 }

@@ -10,7 +10,6 @@ interface FormDialogProps {
   action?: ButtonProps;
   onCancel: () => void;
   busy?: boolean;
-  roomy?: boolean;
   children: ReactNode;
 }
 
@@ -30,14 +29,7 @@ export function FormDialog({ action, onCancel, busy, ...dialog }: FormDialogProp
             testID="cancel"
             className="grow"
           />
-          {action && (
-            <Button
-              variant="solid"
-              className="grow"
-              {...action}
-              disabled={busy || action.disabled}
-            />
-          )}
+          {action && <Button variant="solid" busy={busy} className="grow" {...action} />}
         </>
       }
     />

@@ -3,33 +3,39 @@ import { View } from 'react-native';
 
 import { TextRoom } from '@/components/layout/TextRoom';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Hint } from '@/components/ui/Text';
+import { variants } from '@/components/ui/variants';
 
-const LOOKS = {
-  primary: { box: 'border-primary-100 bg-primary-50', icon: 'info-outline' },
-  warning: { box: 'border-warning-200 bg-warning-50', icon: 'warning-amber' },
-  error: { box: 'border-error-200 bg-error-50', icon: 'error-outline' },
-} as const;
+const noticeStyle = variants({
+  base: 'flex-row flex-wrap items-center justify-end gap-2 rounded-xl px-3 py-2',
+  variants: { tone: { primary: 'bg-primary-tint', sage: 'bg-sage-tint', clay: 'bg-clay-tint' } },
+});
+
+const ICONS = { primary: 'info-outline', sage: 'check', clay: 'warning-amber' } as const;
 
 interface NoticeProps {
   message: string;
-  tone?: keyof typeof LOOKS;
+  tone?: keyof typeof ICONS;
   icon?: IconName;
+  testID?: string;
   /** Buttons that answer the notice. */
   children?: ReactNode;
 }
 
-export function Notice({ message, tone = 'primary', icon, children }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  tone = 'primary',
+  icon,
+  testID,
+  children,
+}: NoticeProps): ReactElement {
   return (
-    <View
-      role={tone === 'error' ? 'alert' : undefined}
-      className={`flex-row flex-wrap items-center justify-end gap-2 rounded-xl border px-3 py-2 ${LOOKS[tone].box}`}
-    >
+    <View testID={testID} className={noticeStyle({ tone })}>
       <TextRoom atLeast={160} className="flex-row items-center gap-2">
-        <Icon name={icon ?? LOOKS[tone].icon} tone={tone} />
-        <Text variant="small" tone={tone} className="flex-1">
+        <Icon name={icon ?? ICONS[tone]} tone={tone} />
+        <Hint tone={tone} className="flex-1">
           {message}
-        </Text>
+        </Hint>
       </TextRoom>
       {children}
     </View>

@@ -1,21 +1,21 @@
-import { useState, type ReactElement } from 'react';
+import { useTransition, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextScale } from '@/components/ui/TextScale';
-import { useBusyAction } from '@/hooks/useBusyAction';
-import { useOpenSession } from '@/hooks/useOpenSession';
+import { useBout } from '@/hooks/useBout';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useServices } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useSetting';
 import { useWords } from '@/hooks/useWords';
 
-function Strip({ message, ...button }: ButtonProps & { message: string }): ReactElement {
+function AlertStrip({ message, ...button }: ButtonProps & { message: string }): ReactElement {
   const { narrow } = useScreenShape();
   return (
-    <View role="alert" className="flex-row items-center gap-2 bg-error-700 py-1 pl-4 pr-2">
-      <Text variant={narrow ? 'caption' : 'small'} tone="inverse" className="flex-1 py-1">
+    <View role="alert" className="flex-row items-center gap-2 bg-danger py-1 pl-4 pr-2">
+      <Text size={narrow ? 'caption' : 'small'} tone="inverse" className="flex-1 py-1">
         {message}
       </Text>
       <Button {...button} />
@@ -23,37 +23,53 @@ function Strip({ message, ...button }: ButtonProps & { message: string }): React
   );
 }
 
+function WriteFailureAlert(): ReactNode {
+  const { t } = useWords();
+  const { queue } = useServices().storage;
+  const failure = useStore(queue.failure);
+  const inPlay = useBout(({ state }) => state !== 'finished');
+  const [busy, whileBusy] = useTransition();
+  if (!failure) return null;
+
+  const message =
+    failure.kind === 'bug'
+      ? t('storage.bug', { error: failure.error instanceof Error ? failure.error.name : '?' })
+      : t('storage.writeFailed') + (inPlay ? '' : ` ${t('storage.makeRoom')}`);
+  return (
+    <AlertStrip
+      message={message}
+      label={t('action.retry')}
+      busy={busy}
+      onPress={() => whileBusy(queue.retry)}
+      testID="retry-write"
+    />
+  );
+}
+
+function DamageAlert(): ReactNode {
+  const { t } = useWords();
+  const damage = useStore(useServices().storage.damage);
+  const [seen, setSeen] = useSetting('damageSeen');
+  const unseen = damage.filter(({ key, replaced }) => !replaced && !seen.includes(key));
+  if (unseen.length === 0) return null;
+
+  const what = new Set(unseen.map(({ collection }) => t(`storage.holds.${collection}`)));
+  return (
+    <AlertStrip
+      message={t('storage.unreadable', { what: [...what].join(', ') })}
+      label={t('action.ok')}
+      onPress={() => setSeen(damage.map(({ key }) => key))}
+    />
+  );
+}
+
 /** Stands above every screen while something could not be written or read, and leaves it room. */
 export function StorageAlerts(): ReactElement {
-  const { t } = useWords();
-  const { short } = useScreenShape();
-  const { queue, unreadable } = useServices().storage;
-  const failing = useStore(queue.failing);
-  const damaged = [
-    ...new Set(useStore(unreadable).map(({ holds }) => t(`storage.holds.${holds}`))),
-  ];
-  const inPlay = useOpenSession(({ state }) => state !== 'finished');
-  const [acknowledged, setAcknowledged] = useState(false);
-  const [busy, run] = useBusyAction();
-
+  const { tablet } = useScreenShape();
   return (
-    <TextScale max={short ? 1 : 1.2}>
-      {failing && (
-        <Strip
-          message={t('storage.writeFailed') + (inPlay ? '' : ` ${t('storage.makeRoom')}`)}
-          label={t('action.retry')}
-          disabled={busy}
-          onPress={() => run(queue.retry)}
-          testID="retry-write"
-        />
-      )}
-      {damaged.length > 0 && !acknowledged && (
-        <Strip
-          message={t('storage.unreadable', { what: damaged.join(', ') })}
-          label={t('action.ok')}
-          onPress={() => setAcknowledged(true)}
-        />
-      )}
+    <TextScale max={tablet ? 1.2 : 1}>
+      <WriteFailureAlert />
+      <DamageAlert />
     </TextScale>
   );
 }

@@ -1,34 +1,32 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { cardStyle } from './Card';
 import { Checkable, type CheckableProps } from './Checkable';
-import { Text } from './Text';
+import { Strong } from './Text';
 
-interface ChipProps extends CheckableProps {
+interface ChipProps extends Omit<CheckableProps, 'role'> {
   label: string;
   leading?: ReactNode;
-  /** Takes its share of the row, so that it needs less padding of its own. */
-  fill?: boolean;
 }
 
-/** A small pill inside a full-size touch target. */
-export function Chip({ label, leading, fill, ...props }: ChipProps): ReactElement {
-  const ground = props.checked
-    ? 'border-primary-600 bg-primary-100'
-    : 'border-transparent bg-background-100';
+/** One of a few things that can each be on or off. */
+export function Chip({ label, leading, ...props }: ChipProps): ReactElement {
+  const className =
+    'min-h-12 max-w-full grow flex-row items-center justify-center gap-1 px-1.5 active:opacity-60';
   return (
     <Checkable
-      className={`min-h-12 min-w-12 max-w-full justify-center active:opacity-70 ${fill ? 'grow' : ''}`}
+      role="checkbox"
+      className={cardStyle({ chosen: props.checked, className })}
       {...props}
     >
-      <View
-        className={`flex-row items-center justify-center gap-1 rounded-3xl border py-1.5 ${fill ? 'px-1' : 'px-3'} ${ground}`}
+      {leading}
+      <Strong
+        size="small"
+        tone={props.checked ? 'primary' : 'muted'}
+        className={props.checked ? 'shrink' : 'shrink line-through'}
       >
-        {leading}
-        <Text variant="label" tone={props.checked ? 'primary' : 'muted'} className="shrink">
-          {label}
-        </Text>
-      </View>
+        {label}
+      </Strong>
     </Checkable>
   );
 }

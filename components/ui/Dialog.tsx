@@ -1,39 +1,39 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DOUBLE_TAP_MS } from '@/constants/timing';
-import { useSettled } from '@/hooks/useSettled';
+import { useTouchPauseOnEnter } from '@/components/touch/useTouchPause';
 
+import { FormScrollView } from './FormScrollView';
 import { DIALOG_TITLE_ID, Overlay } from './Overlay';
-import { Text } from './Text';
+import { Strong } from './Text';
 
 interface DialogProps {
   title: string;
   onDismiss?: () => void;
   buttons: ReactNode;
   children: ReactNode;
-  roomy?: boolean;
 }
 
-export function Dialog({ title, onDismiss, buttons, children, roomy }: DialogProps): ReactElement {
-  // The second touch of a double tap must not answer the dialog that the first one opened.
-  const settled = useSettled(DOUBLE_TAP_MS);
+/** A question or a form, in the middle of the screen. */
+export function Dialog({ title, onDismiss, buttons, children }: DialogProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  useTouchPauseOnEnter();
   return (
     <Overlay onDismiss={onDismiss}>
       <View
-        className={`max-h-full w-full rounded-2xl bg-background-0 ${roomy ? 'max-w-reading' : 'max-w-dialog'} ${settled ? '' : 'pointer-events-none'}`}
+        className="flex-1 items-center justify-center px-4 py-2"
+        style={{ marginTop: top, marginBottom: bottom }}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          className="grow-0"
-          contentContainerClassName="gap-3 px-5 pb-1 pt-5"
-        >
-          <Text id={DIALOG_TITLE_ID} role="heading" variant="heading">
-            {title}
-          </Text>
-          {children}
-        </ScrollView>
-        <View className="flex-row flex-wrap gap-2 px-5 pb-5 pt-3">{buttons}</View>
+        <View className="max-h-full w-full max-w-dialog rounded-2xl bg-card">
+          <FormScrollView className="grow-0" contentContainerClassName="gap-3 px-4 pb-1 pt-4">
+            <Strong id={DIALOG_TITLE_ID} role="heading" size="heading">
+              {title}
+            </Strong>
+            {children}
+          </FormScrollView>
+          <View className="flex-row flex-wrap gap-2 px-4 py-3">{buttons}</View>
+        </View>
       </View>
     </Overlay>
   );

@@ -1,9 +1,21 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { TONES, type Tone } from './tones';
+import { colors } from '@/constants/colors';
+
+import type { Tone } from './Text';
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name'];
+
+const COLORS: Record<Tone, string> = {
+  ink: colors.ink,
+  muted: colors.muted,
+  primary: colors.primary.DEFAULT,
+  sage: colors.sage.ink,
+  clay: colors.clay.ink,
+  danger: colors.danger.DEFAULT,
+  inverse: colors.card,
+};
 
 interface IconProps {
   name: IconName;
@@ -11,6 +23,6 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, tone = 'plain', size = 20 }: IconProps): ReactElement {
-  return <MaterialIcons aria-hidden name={name} size={size} color={TONES[tone].color} />;
+export function Icon({ name, tone = 'muted', size = 22 }: IconProps): ReactElement {
+  return <MaterialIcons aria-hidden name={name} size={size} color={COLORS[tone]} />;
 }

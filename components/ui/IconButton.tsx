@@ -19,10 +19,10 @@ export function IconButton({
     <Pressable
       role="button"
       aria-label={label}
-      className={`h-12 w-12 items-center justify-center rounded-lg active:bg-background-100 ${className}`}
+      className={`h-12 w-12 items-center justify-center rounded-xl active:bg-primary-tint ${className}`}
       {...props}
     >
-      <Icon name={icon} size={24} />
+      <Icon name={icon} tone="primary" size={24} />
     </Pressable>
   );
 }

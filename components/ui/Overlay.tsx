@@ -1,11 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal } from 'react-native';
 
-import { useShieldOnExit } from './TouchShield';
+import { ModalTouches } from '@/components/touch/ModalTouches';
+import { useTouchPauseOnExit } from '@/components/touch/useTouchPause';
 
 export const DIALOG_TITLE_ID = 'dialog-title';
+
+/** True behind the PIN's keypad, where a dialog waits unseen with what was typed in it. */
+export const Concealed = createContext(false);
+
+/** False while a modal's window is still opening. */
+export const WindowShown = createContext(true);
 
 const InsideOverlay = createContext(false);
 
@@ -14,12 +20,13 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-function Backdrop({ onDismiss, children }: OverlayProps): ReactElement {
+// React Native's own Modal: gluestack's drops keystrokes in a browser.
+function ModalWindow({ onDismiss, children }: OverlayProps): ReactElement {
   // A browser's Back button can leave a tab while its dialog is open.
   const inView = useIsFocused();
-  const insets = useSafeAreaInsets();
-  useShieldOnExit();
-  // React Native's own Modal: gluestack's drops keystrokes in a browser.
+  const [shown, setShown] = useState(false);
+  useTouchPauseOnExit();
+
   return (
     <Modal
       transparent
@@ -27,27 +34,23 @@ function Backdrop({ onDismiss, children }: OverlayProps): ReactElement {
       navigationBarTranslucent
       visible={inView}
       aria-labelledby={DIALOG_TITLE_ID}
+      onShow={() => setShown(true)}
       onRequestClose={() => onDismiss?.()}
       supportedOrientations={['portrait', 'landscape']}
     >
-      <KeyboardAvoidingView
-        // React would pass the touch on to the screen underneath.
-        onTouchStart={(event) => event.stopPropagation()}
-        behavior="padding"
-        className="flex-1 bg-typography-900/60"
-      >
-        <View
-          className="flex-1 items-center justify-center p-4"
-          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
-        >
-          <InsideOverlay value>{children}</InsideOverlay>
-        </View>
-      </KeyboardAvoidingView>
+      <ModalTouches>
+        <KeyboardAvoidingView behavior="padding" className="flex-1 select-none bg-ink/50">
+          <InsideOverlay value>
+            <WindowShown value={shown}>{children}</WindowShown>
+          </InsideOverlay>
+        </KeyboardAvoidingView>
+      </ModalTouches>
     </Modal>
   );
 }
 
 /** Dialogs that follow each other share the outermost overlay: iOS cannot swap two at once. */
 export function Overlay(props: OverlayProps): ReactNode {
-  return use(InsideOverlay) ? props.children : <Backdrop {...props} />;
+  if (use(Concealed)) return null;
+  return use(InsideOverlay) ? props.children : <ModalWindow {...props} />;
 }

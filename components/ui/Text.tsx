@@ -1,61 +1,77 @@
 import type { ReactElement } from 'react';
-import {
-  StyleSheet,
-  type TextStyle,
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-} from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { fonts } from '@/constants/fonts';
+import { fontSizes } from '@/constants/fonts';
 
 import { useTextScale } from './TextScale';
-import { TONES, type Tone } from './tones';
+import { variants } from './variants';
 
-const VARIANTS = {
-  figure: { font: fonts.strong, size: 30, line: 38 },
-  title: { font: fonts.strong, size: 24, line: 32 },
-  heading: { font: fonts.strong, size: 18, line: 26 },
-  strong: { font: fonts.strong, size: 16, line: 22 },
-  body: { font: fonts.regular, size: 16, line: 24 },
-  label: { font: fonts.strong, size: 14, line: 20 },
-  small: { font: fonts.regular, size: 14, line: 20 },
-  caption: { font: fonts.regular, size: 12, line: 16 },
-};
+export type TextSize = keyof typeof fontSizes;
+export type Tone = 'ink' | 'muted' | 'primary' | 'sage' | 'clay' | 'danger' | 'inverse';
 
-const toneStyles = StyleSheet.create(TONES);
-const sheets: Record<number, Record<string, TextStyle>> = {};
-
-// One sheet for each scale: in a browser an inline style costs far more than a class.
-function variantStyles(scale: number): Record<string, TextStyle> {
-  return (sheets[scale] ??= StyleSheet.create(
-    Object.fromEntries(
-      Object.entries(VARIANTS).map(([variant, { font, size, line }]) => [
-        variant,
-        { fontFamily: font, fontSize: size * scale, lineHeight: line * scale, minWidth: 0 },
-      ]),
-    ),
-  ));
-}
+const textStyle = variants({
+  base: 'min-w-0',
+  variants: {
+    size: {
+      display: 'text-display',
+      hero: 'text-hero',
+      figure: 'text-figure',
+      title: 'text-title',
+      heading: 'text-heading',
+      body: 'text-body',
+      small: 'text-small',
+      caption: 'text-caption',
+    },
+    font: { regular: 'font-regular', strong: 'font-strong', clock: 'font-clock' },
+    tone: {
+      ink: 'text-ink',
+      muted: 'text-muted',
+      primary: 'text-primary',
+      sage: 'text-sage-ink',
+      clay: 'text-clay-ink',
+      danger: 'text-danger',
+      inverse: 'text-card',
+    },
+  },
+});
 
 export interface TextProps extends Omit<NativeTextProps, 'style'> {
-  variant?: keyof typeof VARIANTS;
+  size?: TextSize;
+  font?: 'regular' | 'strong' | 'clock';
   tone?: Tone;
 }
 
-export function Text({ variant = 'body', tone = 'plain', ...props }: TextProps): ReactElement {
+export function Text({
+  size = 'body',
+  font = 'regular',
+  tone = 'ink',
+  className,
+  ...props
+}: TextProps): ReactElement {
   const scale = useTextScale();
+  const [fontSize, lineHeight] = fontSizes[size];
   return (
     <NativeText
-      // Most text has no class, and is drawn sooner without NativeWind's wrapper.
-      cssInterop={props.className === undefined ? false : undefined}
       allowFontScaling={false}
-      style={[variantStyles(scale)[variant], toneStyles[tone]]}
+      className={textStyle({ size, font, tone, className })}
+      style={
+        scale === 1 ? undefined : { fontSize: fontSize * scale, lineHeight: lineHeight * scale }
+      }
       {...props}
     />
   );
 }
 
+export function Strong(props: TextProps): ReactElement {
+  return <Text font="strong" {...props} />;
+}
+
 /** Secondary text: a subtitle, a count, a remark. */
 export function Hint(props: TextProps): ReactElement {
-  return <Text variant="small" tone="muted" {...props} />;
+  return <Text size="small" tone="muted" {...props} />;
+}
+
+/** The small capitals above a section, a column or a figure. */
+export function Overline({ className = '', ...props }: TextProps): ReactElement {
+  return <Strong size="caption" tone="muted" className={`uppercase ${className}`} {...props} />;
 }

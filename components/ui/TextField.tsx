@@ -1,8 +1,24 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { use, useEffect, useRef, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { Text } from './Text';
+import { useTouches } from '@/components/touch/touch-context';
+import { fontSizes } from '@/constants/fonts';
+
+import { WindowShown } from './Overlay';
+import { Hint, Strong } from './Text';
 import { useTextScale } from './TextScale';
+import { variants } from './variants';
+
+const inputStyle = variants({
+  base: 'rounded-xl border bg-card px-3 py-2 font-regular text-ink placeholder:text-muted',
+  variants: {
+    invalid: {
+      false: 'border-muted focus:border-primary',
+      true: 'border-danger focus:border-danger',
+    },
+    multiline: { false: 'min-h-12', true: 'h-36' },
+  },
+});
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -19,37 +35,38 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const input = useRef<TextInput>(null);
   const scale = useTextScale();
+  const { noteActivity } = useTouches();
+  // Android opens no keyboard for a field whose window is not yet showing.
+  const takesFocus = use(WindowShown) && autoFocus;
   const remark = error ?? warning;
 
   // A frame late, so that a dialog first notes where to give the focus back.
   useEffect(() => {
-    if (!autoFocus) return;
+    if (!takesFocus) return;
     const frame = requestAnimationFrame(() => input.current?.focus());
     return () => cancelAnimationFrame(frame);
-  }, [autoFocus]);
+  }, [takesFocus]);
 
-  const border = error
-    ? 'border-error-700 focus:border-error-700'
-    : 'border-outline-500 focus:border-primary-600';
   return (
     <View className="gap-1">
-      <Text variant="label">{label}</Text>
+      <Strong size="small">{label}</Strong>
       <TextInput
         ref={input}
         aria-label={label}
         aria-invalid={error !== undefined}
         allowFontScaling={false}
-        style={{ fontSize: 16 * scale }}
+        style={{ fontSize: fontSizes.body[0] * scale }}
         autoComplete="off"
         autoCorrect={false}
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={`rounded-lg border bg-background-0 px-3 py-2 font-regular text-typography-900 placeholder:text-typography-500 ${border} ${props.multiline ? 'h-36' : 'min-h-12'}`}
+        onChange={noteActivity}
+        className={inputStyle({ invalid: !!error, multiline: !!props.multiline })}
         {...props}
       />
       {remark !== undefined && (
-        <Text role="alert" variant="small" tone={error ? 'error' : 'warning'}>
+        <Hint role="alert" tone={error ? 'danger' : 'clay'}>
           {remark}
-        </Text>
+        </Hint>
       )}
     </View>
   );

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Hint, Strong } from '@/components/ui/Text';
 
-interface SignpostProps {
+interface EmptyMessageProps {
   icon: IconName;
   title: string;
   message: string;
@@ -13,18 +13,16 @@ interface SignpostProps {
 }
 
 /** Stands where there is nothing to show, and says what to do next. */
-export function Signpost({ icon, title, message, children }: SignpostProps): ReactElement {
+export function EmptyMessage({ icon, title, message, children }: EmptyMessageProps): ReactElement {
   return (
     <View className="w-full max-w-dialog grow justify-center gap-2 self-center px-2 py-4">
-      <View className="self-center rounded-full bg-primary-100 p-4">
+      <View className="self-center rounded-full bg-primary-tint p-4">
         <Icon name={icon} tone="primary" size={32} />
       </View>
-      <Text role="heading" aria-level={2} variant="heading" className="text-center">
+      <Strong role="heading" aria-level={2} size="heading" className="text-center">
         {title}
-      </Text>
-      <Text tone="muted" className="mb-2 text-center">
-        {message}
-      </Text>
+      </Strong>
+      <Hint className="mb-2 text-center">{message}</Hint>
       {children}
     </View>
   );

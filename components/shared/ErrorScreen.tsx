@@ -4,10 +4,10 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
-import type { LaunchObstacle } from '@/hooks/useLaunch';
 import { useWords } from '@/hooks/useWords';
+import type { LaunchObstacle } from '@/services/launch';
 
-import { Signpost } from './Signpost';
+import { EmptyMessage } from './EmptyMessage';
 
 type Cause = LaunchObstacle | 'crash' | 'notFound';
 
@@ -19,22 +19,21 @@ const ICONS: Record<Cause, IconName> = {
   notFound: 'search-off',
 };
 
-/** A whole screen that says why the app cannot show what was asked for. */
-export function Trouble({
-  cause,
-  onWayOut,
-}: {
+interface ErrorScreenProps {
   cause: Cause;
   onWayOut?: () => void;
-}): ReactElement {
+}
+
+/** A whole screen that says why the app cannot show what was asked for. */
+export function ErrorScreen({ cause, onWayOut }: ErrorScreenProps): ReactElement {
   const { t } = useWords();
   return (
     <Screen title={t('home.title')}>
       <ScrollBody>
-        <Signpost
+        <EmptyMessage
           icon={ICONS[cause]}
-          title={t(`trouble.${cause}.title`)}
-          message={t(`trouble.${cause}.message`)}
+          title={t(`error.${cause}.title`)}
+          message={t(`error.${cause}.message`)}
         >
           {onWayOut && (
             <Button
@@ -43,7 +42,7 @@ export function Trouble({
               onPress={onWayOut}
             />
           )}
-        </Signpost>
+        </EmptyMessage>
       </ScrollBody>
     </Screen>
   );
