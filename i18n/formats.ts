@@ -6,6 +6,10 @@ import type { Language } from '@/rules/language';
 
 export const NO_VALUE = '—';
 
+/** "4B · Rear zone · 4 min", leaving out the parts that do not apply. */
+export const joinDetails = (...parts: (string | false | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
 export interface Formats {
   number(value: number): string;
   /** "50.0 %", or a dash when there is no ratio. */
@@ -14,8 +18,10 @@ export interface Formats {
   percent(value: number): string;
   /** "+6" or "−2.5" */
   signed(value: number): string;
-  /** "4:00" */
+  /** "4:00" or "2:59:30" */
   clock(seconds: number): string;
+  /** "4 min" or "3 min 30" */
+  minutes(seconds: number): string;
   /** "10:42" */
   time(date: string): string;
   /** "15 Dec" */
@@ -36,7 +42,13 @@ export function formatsFor(language: Language): Formats {
     ratio: (value) => (value === undefined ? NO_VALUE : `${decimal(value.toFixed(1))}\u00a0%`),
     percent: (value) => `${decimal(String(value))}\u00a0%`,
     signed: (value) => decimal(value > 0 ? `+${value}` : String(value).replace('-', '−')),
-    clock: (seconds) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`,
+    clock: (seconds) =>
+      new Date(seconds * 1000)
+        .toISOString()
+        .slice(11, 19)
+        .replace(/^(00:)?0?/, ''),
+    minutes: (seconds) =>
+      [Math.floor(seconds / 60), 'min', seconds % 60].filter(Boolean).join('\u00a0'),
     time: (iso) => date(iso, 'HH:mm'),
     dayAndMonth: (iso) => date(iso, 'd MMM'),
     shortDay: (iso) => date(iso, 'd MMM y'),

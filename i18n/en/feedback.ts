@@ -1,0 +1,31 @@
+export const feedback = {
+  feedback: {
+    title: 'Send feedback',
+    subtitle: 'To the maker of Rebond',
+    message: 'Your message',
+    placeholder: 'An idea, a problem, a wish…',
+    noNames: 'Please do not name any pupil.',
+    send: 'Send',
+    past: 'Your messages',
+    tryAgain: 'Try again',
+    notSetUp: 'Sending is not set up in this version. Messages stay queued on this device.',
+    queueFull: '{{max}} messages are still waiting. Go online to send them first.',
+    stage: {
+      sent: 'Sent',
+      sending: 'Sending…',
+      offline: 'Will send when online',
+      noAnswer: 'Not sent yet',
+      notSetUp: 'Queued',
+      failed: 'Failed',
+    },
+    noAnswer: 'The server is not answering. Rebond will try again the next time it opens.',
+    refused: {
+      address: 'The server was not found at its address (error {{status}}).',
+      tooLong: 'The server refused it as too long (error {{status}}).',
+      tooMany: 'The server has had too many messages. Try again later (error {{status}}).',
+      other: 'The server refused it (error {{status}}).',
+    },
+    sendNow: 'Send now',
+    remove: 'Remove this message',
+  },
+};

@@ -1,0 +1,23 @@
+import { common } from './common';
+import { errors } from './errors';
+import { feedback } from './feedback';
+import { home } from './home';
+import { live } from './live';
+import { players } from './players';
+import { progress } from './progress';
+import { results } from './results';
+import { settings } from './settings';
+import { setup } from './setup';
+
+export const en = {
+  ...common,
+  ...errors,
+  ...feedback,
+  ...home,
+  ...live,
+  ...players,
+  ...progress,
+  ...results,
+  ...settings,
+  ...setup,
+};

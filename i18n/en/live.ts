@@ -1,0 +1,32 @@
+export const live = {
+  live: {
+    score: 'Score',
+    latestBall: 'Ball {{number}}: {{label}}',
+    wonOrLost: 'Won or lost?',
+    undo: 'Undo last',
+    end: 'End',
+    turn: 'Turn the table',
+    spot: 'Record a ball: {{depth}}, {{lane}}',
+    missSpot: 'Record a miss: {{direction}}',
+    paused: { title: 'Paused', hint: 'Taps do not count. Press Resume.' },
+    full: { title: 'Session full — end it now', hint: 'Undo frees a place.' },
+    leave: {
+      title: 'Leave this session?',
+      message: 'The clock is paused, and every ball is kept.',
+      stay: 'Stay here',
+      later: 'Finish it later',
+      end: 'End and see the results',
+    },
+    instruction: {
+      shots: "Tap where {{name}}'s shots land",
+      points: "Tap only where {{name}}'s points land",
+      smashes: "Tap only where {{name}}'s smashes land",
+    },
+    standsHere: '{{name}} stands at this end',
+    seriesStart: '{{number}} balls',
+    addsMiss: 'adds a miss',
+    clock: { pause: 'Pause', resume: 'Resume', end: 'See the result' },
+    swapEnds: 'Swap ends',
+    seriesDone: { title: 'The series is over', hint: 'You can still name or undo the last ball.' },
+  },
+};
