@@ -5,23 +5,27 @@ import type { Session } from '@/rules/session';
 
 import { useServices } from './useServices';
 
-export type LoadedImpacts = readonly Impact[] | 'unreadable';
+interface LoadedImpacts {
+  /** None until they are read. */
+  impacts?: readonly Impact[];
+  unreadable: boolean;
+}
 
-/** A saved session's balls, held only while they are shown. Nothing until they are read. */
-export function useImpacts(session: Session): LoadedImpacts | undefined {
+/** A saved session's balls, held only while they are shown. */
+export function useImpacts(session: Session): LoadedImpacts {
   const { sessions } = useServices();
-  const [loaded, setLoaded] = useState<{ id: string; impacts: LoadedImpacts }>();
+  const [loaded, setLoaded] = useState<{ id: string; impacts?: readonly Impact[] }>();
 
   useEffect(() => {
     let shown = true;
     void sessions
       .loadImpacts(session)
-      .catch(() => 'unreadable' as const)
       .then((impacts) => shown && setLoaded({ id: session.id, impacts }));
     return () => {
       shown = false;
     };
   }, [sessions, session]);
 
-  return loaded?.id === session.id ? loaded.impacts : undefined;
+  if (loaded?.id !== session.id) return { unreadable: false };
+  return { impacts: loaded.impacts, unreadable: !loaded.impacts };
 }

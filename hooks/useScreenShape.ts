@@ -4,8 +4,11 @@ interface ScreenShape {
   /** There is room for two columns. */
   wide: boolean;
   narrow: boolean;
-  short: boolean;
   landscape: boolean;
+  /** A phone on its side. */
+  flat: boolean;
+  /** Large whichever way it is held. */
+  tablet: boolean;
 }
 
 export function useScreenShape(): ScreenShape {
@@ -13,7 +16,8 @@ export function useScreenShape(): ScreenShape {
   return {
     wide: width >= 720,
     narrow: width < 375,
-    short: height < 700,
     landscape: width > height,
+    flat: width > height && height < 600,
+    tablet: Math.min(width, height) >= 600,
   };
 }

@@ -1,30 +1,22 @@
-import { startTransition, useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
+import { startedOn } from '@/rules/days';
+import type { Player } from '@/rules/players';
 import type { ScorerType } from '@/rules/scorers';
 import type { Session } from '@/rules/session';
 
 import { useServices } from './useServices';
+import { useWords } from './useWords';
 
 interface SessionFilter {
   playerId?: string;
   scorer?: ScorerType;
 }
 
-// A transition, so that Save does not wait for every list and chart behind it to be drawn again.
-function useAllSessions(): readonly Session[] {
-  const { state } = useServices().sessions;
-  const [all, setAll] = useState(state.getState);
-  useEffect(() => {
-    const follow = (): void => startTransition(() => setAll(state.getState()));
-    follow();
-    return state.subscribe(follow);
-  }, [state]);
-  return all;
-}
-
-/** Saved sessions, newest first. */
+/** Saved sessions, in the order of play. */
 export function useSessions({ playerId, scorer }: SessionFilter = {}): readonly Session[] {
-  const all = useAllSessions();
+  const all = useStore(useServices().sessions.state);
   return useMemo(() => {
     const ofPlayer = playerId ? all.filter((session) => session.playerId === playerId) : all;
     return scorer ? ofPlayer.filter((session) => session.scorerType === scorer) : ofPlayer;
@@ -33,5 +25,19 @@ export function useSessions({ playerId, scorer }: SessionFilter = {}): readonly 
 
 export function useSession(id: string | undefined): Session | undefined {
   const all = useSessions();
-  return useMemo(() => all.find((session) => session.id === id), [all, id]);
+  return useMemo(() => all.findLast((session) => session.id === id), [all, id]);
+}
+
+export function useSessionsOf(pupils: readonly Player[], scorer?: ScorerType): readonly Session[] {
+  const sessions = useSessions({ scorer });
+  return useMemo(() => {
+    const ids = new Set(pupils.map(({ id }) => id));
+    return sessions.filter(({ playerId }) => ids.has(playerId));
+  }, [sessions, pupils]);
+}
+
+export function useTodaysSessions(scorer?: ScorerType): readonly Session[] {
+  const sessions = useSessions({ scorer });
+  const { today } = useWords();
+  return useMemo(() => startedOn(today, sessions), [today, sessions]);
 }

@@ -1,38 +1,40 @@
-import { useState } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useState } from 'react';
 
+import type { Drill } from '@/rules/classes';
 import type { ScorerType } from '@/rules/scorers';
 import { sameSetup, type Setup } from '@/rules/setup';
-import { setupFor } from '@/services/setups';
 
-import { usePinIsSet } from './usePin';
+import { useDrillsOf } from './useClasses';
+import { useLocked } from './usePin';
 import { useServices } from './useServices';
 
 interface SetupDraft {
-  setup: Setup;
-  className?: string;
-  /** The setup was changed without the PIN, and lasts for one session. */
+  /** What the next session will be played with. */
+  drill: Drill;
+  /** It was changed without the PIN, and lasts for one session. */
   temporary: boolean;
   change(setup: Setup): void;
-  changeClass(className: string | undefined): void;
-  keep(): void;
 }
 
-export function useSetupDraft(scorer: ScorerType): SetupDraft {
-  const { setups } = useServices();
-  const remembered = setupFor(scorer, useStore(setups.state));
-  const guarded = usePinIsSet();
-  const [setup, setSetup] = useState(remembered.setup);
+/** A change becomes the class's as soon as no PIN stands in the way. */
+export function useSetupDraft(
+  className: string,
+  scorer: ScorerType,
+  playerCount: number,
+): SetupDraft {
+  const { classes } = useServices();
+  const locked = useLocked();
+  const drill = useDrillsOf(className)(scorer);
+  const [changed, setChanged] = useState<{ className: string; setup: Setup }>();
+  const draft = changed?.className === className ? changed.setup : undefined;
+
+  useEffect(() => {
+    if (draft && !locked) classes.saveSetup(className, scorer, draft);
+  }, [classes, className, scorer, draft, locked]);
 
   return {
-    setup,
-    className: remembered.className,
-    temporary: guarded && !sameSetup(setup, remembered.setup),
-    change(changed) {
-      setSetup(changed);
-      if (!guarded) setups.remember(scorer, { setup: changed });
-    },
-    changeClass: (className) => setups.remember(scorer, { className }),
-    keep: () => setups.remember(scorer, { setup }),
+    drill: { ...drill, setup: draft ?? drill.setup },
+    temporary: locked && !!draft && !sameSetup(draft, drill.setup, playerCount),
+    change: (setup) => setChanged({ className, setup }),
   };
 }

@@ -6,6 +6,8 @@ export const MAX_NAME_LENGTH = 40;
 export const MAX_PLAYERS = 5000;
 export const MAX_CLASSES = 500;
 
+const FEW_PLAYERS = 12;
+
 export interface PlayerDraft {
   name: string;
   className?: string;
@@ -43,4 +45,10 @@ export function hasNamesake(draft: PlayerDraft, players: readonly Player[]): boo
 
 export function sortedByName(players: readonly Player[]): Player[] {
   return [...players].sort((a, b) => alphabetically(a.name, b.name));
+}
+
+/** Those to choose from, by name: one class, or everyone while they are few. */
+export function playersOnOffer(players: readonly Player[], className: string): Player[] {
+  const areFew = players.length <= FEW_PLAYERS;
+  return sortedByName(players.filter((player) => areFew || classOf(player) === className));
 }
