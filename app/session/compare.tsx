@@ -1,29 +1,29 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { NotFound } from '@/app/not-found';
 import type { StackScreen } from '@/app/routes';
+import { OtherSessions } from '@/components/compare/OtherSessions';
+import { SideBySide } from '@/components/compare/SideBySide';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { OtherSessions } from '@/components/results/OtherSessions';
-import { SideBySide } from '@/components/results/SideBySide';
 import { Button } from '@/components/ui/Button';
-import { useSession } from '@/hooks/useSessions';
+import { useLeaveWhenGone } from '@/hooks/useLeaveWhenGone';
+import { useSession, useSessions } from '@/hooks/useSessions';
 import { useWords } from '@/hooks/useWords';
-import { inDateOrder } from '@/rules/session';
 
 export function CompareScreen({
   route: { params },
   navigation,
-}: StackScreen<'Compare'>): ReactElement {
+}: StackScreen<'Compare'>): ReactNode {
   const { t } = useWords();
   const session = useSession(params.id);
-  const other = useSession(params.other);
-  if (!session) return <NotFound />;
+  const [earlier, later] = useSessions({ scorer: session?.scorerType }).filter(
+    ({ id }) => id === params.id || id === params.other,
+  );
+  const justDeleted = useLeaveWhenGone(session !== undefined);
+  if (!session) return !justDeleted && <NotFound />;
 
-  const paired = other !== session && other?.scorerType === session.scorerType;
-  const [earlier, later] = paired ? inDateOrder([session, other]) : [];
   const choose = (id?: string): void => navigation.setParams({ other: id });
-
   return (
     <Screen
       title={t('compare.title')}
@@ -31,9 +31,13 @@ export function CompareScreen({
       onBack={navigation.goBack}
     >
       {earlier && later ? (
-        <ScrollBody reading>
+        <ScrollBody>
           <SideBySide earlier={earlier} later={later} />
-          <Button label={t('compare.chooseAnother')} onPress={() => choose()} />
+          <Button
+            label={t('compare.chooseAnother')}
+            onPress={() => choose()}
+            className="self-center"
+          />
         </ScrollBody>
       ) : (
         <OtherSessions session={session} onChoose={choose} />

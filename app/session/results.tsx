@@ -1,115 +1,55 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { Screen } from '@/components/layout/Screen';
-import { ScrollBody } from '@/components/layout/ScrollBody';
-import { ChoosePlayerButton } from '@/components/players/ChoosePlayerButton';
+import { MatchReport } from '@/components/results/MatchReport';
+import { NameMenu } from '@/components/results/NameMenu';
+import { SaveBar } from '@/components/results/SaveBar';
 import { SessionReport } from '@/components/results/SessionReport';
 import { SmashVerdict } from '@/components/results/SmashVerdict';
-import { useSessionSubtitle } from '@/components/results/useSessionSubtitle';
-import { Confirmation } from '@/components/shared/Confirmation';
 import { Notice } from '@/components/shared/Notice';
-import { Button } from '@/components/ui/Button';
-import { useShieldOnExit } from '@/components/ui/TouchShield';
-import { DOUBLE_TAP_MS, LAST_TAP_MS } from '@/constants/timing';
-import { useBusyAction } from '@/hooks/useBusyAction';
-import { useActivePlayers, usePlayer } from '@/hooks/usePlayers';
-import { useScreenShape } from '@/hooks/useScreenShape';
+import { LAST_TAP_MS } from '@/components/touch/timing';
+import { useTouchPauseOnEnter } from '@/components/touch/useTouchPause';
 import { useServices } from '@/hooks/useServices';
-import { useSettled } from '@/hooks/useSettled';
 import { useWords } from '@/hooks/useWords';
+import { ballsOf, sessionsOf, type Bout } from '@/rules/bout';
 import { awaitsVerdict } from '@/rules/recording';
 import type { ScorerType } from '@/rules/scorers';
-import { ranOutOfTime, summarise, type OpenSession } from '@/rules/session';
 
 interface UnsavedResultsProps {
-  open: OpenSession;
+  bout: Bout;
   /** Told which scorer, if any, the next pupil is to play. */
   onSaving: (next?: ScorerType) => void;
   onBack: () => void;
 }
 
-export function UnsavedResults({ open, onSaving, onBack }: UnsavedResultsProps): ReactElement {
+export function UnsavedResults({ bout, onSaving, onBack }: UnsavedResultsProps): ReactNode {
   const { t } = useWords();
-  const { live, storage } = useServices();
-  const { wide } = useScreenShape();
-  const session = useMemo(() => summarise(open), [open]);
-  const subtitle = useSessionSubtitle(open);
-  const players = useActivePlayers();
-  const player = usePlayer(open.playerId);
+  const sessions = useMemo(() => sessionsOf(bout), [bout]);
   // A full store needs a way out to where room can be made.
-  const cannotWrite = useStore(storage.queue.failing);
-  const settled = useSettled(ranOutOfTime(open) ? LAST_TAP_MS : DOUBLE_TAP_MS);
-  const [saving, run] = useBusyAction();
-  const [discarding, setDiscarding] = useState(false);
-  useShieldOnExit();
+  const cannotWrite = useStore(useServices().storage.queue.failure);
+  const timeUp = bout.endReason === 'timeUp';
+  useTouchPauseOnEnter(timeUp ? LAST_TAP_MS : undefined);
 
-  function save(next?: ScorerType): Promise<boolean> {
-    onSaving(next);
-    return live.save();
-  }
+  const [first, second] = sessions.map((session, side) => ({
+    session,
+    impacts: ballsOf(bout, side),
+    menu: <NameMenu bout={bout} side={side} />,
+  }));
+  const frame = {
+    onBack: cannotWrite && onBack,
+    footer: <SaveBar sessions={sessions} scorer={bout.scorerType} onSaving={onSaving} />,
+    notices: (
+      <>
+        {timeUp && <Notice tone="clay" icon="alarm" message={t('results.timeUp')} />}
+        {awaitsVerdict(bout) && <SmashVerdict bout={bout} />}
+      </>
+    ),
+  };
 
-  return (
-    <View className="flex-1" style={{ pointerEvents: settled && !saving ? 'auto' : 'none' }}>
-      <Screen
-        title={t('results.title')}
-        subtitle={subtitle}
-        onBack={cannotWrite ? onBack : undefined}
-        action={
-          <ChoosePlayerButton
-            iconOnly={!wide}
-            label={t('players.change')}
-            players={players}
-            current={player}
-            onChoose={live.reassign}
-          />
-        }
-        footer={
-          <>
-            <Button
-              variant="caution"
-              label={t('results.discard')}
-              disabled={saving}
-              onPress={() => setDiscarding(true)}
-              testID="discard"
-              className="grow"
-            />
-            <Button
-              label={t('action.save')}
-              disabled={saving}
-              onPress={() => run(save)}
-              testID="save"
-              className="grow"
-            />
-            <Button
-              variant="solid"
-              label={t('results.saveAndNext')}
-              disabled={saving}
-              onPress={() => run(() => save(open.scorerType))}
-              testID="save-next"
-              className="grow"
-            />
-          </>
-        }
-      >
-        <ScrollBody>
-          {ranOutOfTime(open) && (
-            <Notice tone="warning" icon="alarm" message={t('results.timeUp')} />
-          )}
-          {awaitsVerdict(open) && <SmashVerdict />}
-          <SessionReport session={session} impacts={open.impacts} />
-        </ScrollBody>
-      </Screen>
-      {discarding && (
-        <Confirmation
-          title={t('results.discardTitle')}
-          message={t('results.discardMessage')}
-          actionLabel={t('results.discard')}
-          onConfirm={live.discard}
-          onClose={() => setDiscarding(false)}
-        />
-      )}
-    </View>
+  if (!first) return null;
+  return second ? (
+    <MatchReport sides={[first, second]} {...frame} />
+  ) : (
+    <SessionReport {...first} {...frame} />
   );
 }

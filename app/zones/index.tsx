@@ -1,5 +1,6 @@
 import { useReducer, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { NotFound } from '@/app/not-found';
 import type { StackScreen } from '@/app/routes';
@@ -9,60 +10,55 @@ import { UnsavedQuestion } from '@/components/shared/UnsavedQuestion';
 import { Button } from '@/components/ui/Button';
 import { ZoneCanvas } from '@/components/zones/ZoneCanvas';
 import { ZoneControls } from '@/components/zones/ZoneControls';
+import { ZoneSaveButtons } from '@/components/zones/ZoneSaveButtons';
+import { useClassInView, useDrillsOf } from '@/hooks/useClasses';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
-import { useZoneConfig } from '@/hooks/useZoneConfig';
-import { zoneDifferences } from '@/rules/comparison';
-import { asScorer, type ScorerType } from '@/rules/scorers';
+import { joinDetails } from '@/i18n/formats';
+import { scoringKey } from '@/rules/comparison';
+import { asScorer, LAYERS, type ScorerType } from '@/rules/scorers';
 import { defaultConfig, type ZoneConfig } from '@/rules/zones';
+
+const keyOf = (configSnapshot: ZoneConfig): string =>
+  scoringKey({ configSnapshot, layers: LAYERS });
+
+/** Most moves of a drag stay within one step, and draw nothing. */
+function changed(config: ZoneConfig, changes: Partial<ZoneConfig>): ZoneConfig {
+  const next = { ...config, ...changes };
+  return shallow(config, next) ? config : next;
+}
 
 function ZoneEditor({ scorer, onBack }: { scorer: ScorerType; onBack: () => void }): ReactElement {
   const { t } = useWords();
-  const { zones } = useServices();
   const { landscape } = useScreenShape();
-  const saved = useZoneConfig(scorer);
-  const [draft, change] = useReducer(
-    (config: ZoneConfig, changes: Partial<ZoneConfig>) => ({ ...config, ...changes }),
-    saved,
-  );
-  const guard = useLeaveGuard(zoneDifferences(saved, draft).length > 0);
-
-  function save(): void {
-    zones.save(draft);
-    guard.leave();
-  }
+  const { className } = useClassInView();
+  const saved = useDrillsOf(className)(scorer).zones;
+  const [draft, change] = useReducer(changed, saved);
+  const guard = useLeaveGuard(keyOf(draft) !== keyOf(saved));
 
   return (
     <>
       <GuardedScreen
         title={t(`scorer.${scorer}.name`)}
-        subtitle={t('zones.subtitle')}
+        subtitle={joinDetails(t('zones.subtitle'), className)}
         onBack={onBack}
-        footer={
-          <>
-            <Button
-              label={t('zones.reset')}
-              onPress={() => change(defaultConfig(scorer))}
-              testID="zones-reset"
-              className="grow"
-            />
-            <Button
-              variant="solid"
-              label={t('action.save')}
-              onPress={save}
-              testID="zones-save"
-              className="grow"
-            />
-          </>
+        action={
+          <Button
+            variant="link"
+            label={t('zones.reset')}
+            onPress={() => change(defaultConfig(scorer))}
+            testID="zones-reset"
+            className="-mr-2"
+          />
         }
+        footer={<ZoneSaveButtons draft={draft} onSaved={guard.leave} />}
       >
-        <View className={`flex-1 ${landscape ? 'flex-row' : ''}`}>
-          <View className={`flex-1 pl-4 pt-3 ${landscape ? 'pb-3' : 'pr-4'}`}>
+        <View className={`w-full max-w-page flex-1 self-center ${landscape ? 'flex-row' : ''}`}>
+          <View className={`flex-1 pl-4 pt-1 ${landscape ? 'pb-6' : 'pb-2 pr-4'}`}>
             <ZoneCanvas config={draft} onChange={change} />
           </View>
-          <ScrollBody reading>
+          <ScrollBody>
             <ZoneControls config={draft} onChange={change} />
           </ScrollBody>
         </View>

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import type { Projection } from '@/components/table/projection';
-import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
+import { joinDetails } from '@/i18n/formats';
 import {
   CELLS,
   MISS_DIRECTIONS,
@@ -22,10 +22,15 @@ const MISS_POINTS: Record<MissDirection, Point> = {
   wide: { x: 1.06, y: 0.7 },
 };
 
+interface BallSpotsProps {
+  projection: Projection;
+  hitterName?: string;
+  onPress: (point: Point) => void;
+}
+
 /** Unseen buttons over the table, for a keyboard or a screen reader. Fingers pass through them. */
-export function BallSpots({ projection }: { projection: Projection }): ReactNode {
+export function BallSpots({ projection, hitterName, onPress }: BallSpotsProps): ReactNode {
   const { t } = useWords();
-  const { live } = useServices();
   const spots = [
     ...CELLS.map(({ depth, lane }) => ({
       label: t('live.spot', { depth: t(`place.${depth}`), lane: t(`place.${lane}`) }),
@@ -40,9 +45,9 @@ export function BallSpots({ projection }: { projection: Projection }): ReactNode
     <Pressable
       key={label}
       role="button"
-      aria-label={label}
-      onPress={() => live.tap(point)}
-      onAccessibilityTap={() => live.tap(point)}
+      aria-label={joinDetails(hitterName, label)}
+      onPress={() => onPress(point)}
+      onAccessibilityTap={() => onPress(point)}
       className="pointer-events-none absolute -ml-6 -mt-6 h-12 w-12 rounded-full"
       style={projection.place(projection.toDiagram(point))}
     />

@@ -1,51 +1,68 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { MarkIcon } from '@/components/table/MarkIcon';
-import { Text } from '@/components/ui/Text';
-import { useOpenSession } from '@/hooks/useOpenSession';
+import { FingerButton } from '@/components/touch/FingerButton';
+import { Hint, Strong } from '@/components/ui/Text';
+import { variants } from '@/components/ui/variants';
+import { useBout } from '@/hooks/useBout';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
-import { buttonEffect } from '@/rules/recording';
-import type { ImpactKind } from '@/rules/scorers';
+import type { Bout } from '@/rules/bout';
+import { ballToName, buttonEffect } from '@/rules/recording';
+import { isLayer, isMiss, type ImpactKind } from '@/rules/scorers';
 
-import { useLivePress } from './useLivePress';
+const kindStyle = variants({
+  base: 'flex-1 justify-center rounded-xl border px-0.5 py-0.5',
+  variants: {
+    tint: {
+      none: 'border-line bg-card',
+      good: 'border-primary bg-primary-tint',
+      miss: 'border-danger bg-danger-tint',
+      disabled: 'border-line-subtle bg-line-subtle',
+    },
+    tablet: { false: 'min-h-14', true: 'min-h-20' },
+  },
+});
 
-interface KindButtonProps {
-  kind: ImpactKind;
-  /** There is no room for the mark beside the name, so it goes above. */
-  crowded: boolean;
+/** A plain tap on the table tints only a layer, since elsewhere its kind says nothing yet. */
+function isKindOfLatest(bout: Bout, kind: ImpactKind): boolean {
+  const ball = ballToName(bout);
+  return ball?.kind === kind && (ball.named || isLayer(kind) || isMiss(kind));
 }
 
-/** Tinted while the latest ball is of its kind. It is never a mode that stays on. */
-export function KindButton({ kind, crowded }: KindButtonProps): ReactElement {
+/** Names the ball just tapped. It is never a mode that stays on. */
+export function KindButton({ kind }: { kind: ImpactKind }): ReactElement {
   const { t } = useWords();
-  const { short, wide } = useScreenShape();
+  const { tablet } = useScreenShape();
   const { live } = useServices();
-  const enabled = useOpenSession((session) => buttonEffect(session, kind) !== undefined);
-  const isLatest = useOpenSession(({ impacts }) => impacts.at(-1)?.kind === kind);
-  const press = useLivePress(() => live.press(kind), !enabled);
-  const padding = short ? 'py-1' : wide ? 'py-4' : 'py-2';
-  const ground = isLatest
-    ? 'border-primary-500 bg-primary-50'
-    : 'border-outline-300 bg-background-0';
+  const effect = useBout((bout) => buttonEffect(bout, kind));
+  const isLatest = useBout((bout) => isKindOfLatest(bout, kind));
+  const latestTint = isMiss(kind) ? 'miss' : 'good';
+  const restingTint = effect ? 'none' : 'disabled';
+
+  function prepare(): () => void {
+    const recorder = live.recorder();
+    return () => recorder.press(kind);
+  }
+
   return (
-    <Pressable
-      {...press}
-      role="button"
+    <FingerButton
+      effect={effect}
+      prepare={prepare}
       testID={`kind-${kind}`}
-      className={`min-h-12 flex-1 rounded-lg border px-0.5 ${padding} active:bg-primary-100 ${ground} ${enabled ? '' : 'opacity-50'}`}
+      className={kindStyle({ tint: isLatest ? latestTint : restingTint, tablet })}
     >
-      <View className={`items-center justify-center gap-x-1 ${crowded ? '' : 'flex-row'}`}>
-        {!(crowded && short) && <MarkIcon kind={kind} />}
-        <Text variant="label" className="max-w-full shrink text-center">
+      <View className="flex-row flex-wrap items-center justify-center gap-x-1">
+        {tablet && <MarkIcon kind={kind} />}
+        <Strong size="small" tone={effect ? 'ink' : 'muted'} className="shrink text-center">
           {t(`kind.${kind}.button`)}
-        </Text>
+        </Strong>
       </View>
-      <Text variant="caption" tone="muted" className="px-0.5 text-center">
-        {t(`kind.${kind}.caption`)}
-      </Text>
-    </Pressable>
+      <Hint size="caption" className="text-center">
+        {t(kind === 'out' && effect === 'add' ? 'live.addsMiss' : `kind.${kind}.caption`)}
+      </Hint>
+    </FingerButton>
   );
 }

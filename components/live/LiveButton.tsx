@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import { FingerButton, type FingerButtonProps } from '@/components/touch/FingerButton';
+import { ButtonFace, buttonStyle, type ButtonFaceProps } from '@/components/ui/ButtonFace';
 
-import { useLivePress } from './useLivePress';
+export type LiveButtonProps = ButtonFaceProps & FingerButtonProps;
 
 export function LiveButton({
-  onPress,
-  disabled,
+  label,
+  icon,
+  iconOnly = false,
+  variant = 'outline',
   className,
   ...button
-}: ButtonProps & { onPress: () => void }): ReactElement {
-  const { ref, ...press } = useLivePress(onPress, disabled);
+}: LiveButtonProps): ReactElement {
+  const look = { variant: button.effect ? variant : 'disabled', iconOnly } as const;
   return (
-    <View ref={ref} className={className}>
-      <Button className="grow" {...button} {...press} />
-    </View>
+    <FingerButton aria-label={label} className={buttonStyle({ ...look, className })} {...button}>
+      <ButtonFace {...look} label={label} icon={icon} />
+    </FingerButton>
   );
 }

@@ -1,45 +1,58 @@
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import { BallMarks } from '@/components/table/BallMarks';
+import { BallMarks, BallRing, UntappedMisses } from '@/components/table/BallMarks';
 import type { Projection } from '@/components/table/projection';
-import { TableLayer } from '@/components/table/TableLayer';
-import { useOpenSession } from '@/hooks/useOpenSession';
-import { useServices } from '@/hooks/useServices';
-import type { OpenSession } from '@/rules/session';
+import { TableCanvas } from '@/components/table/TableCanvas';
+import { useBout } from '@/hooks/useBout';
+import { ballsOf, type Bout, type LoggedBall } from '@/rules/bout';
+import { hasPosition } from '@/rules/impacts';
+import { isMiss } from '@/rules/scorers';
 
 const BATCH = 20;
 
-// Never the latest ball, which a button can still change.
-const settledCount = ({ impacts }: OpenSession): number =>
-  Math.trunc((impacts.length - 1) / BATCH) * BATCH;
+interface LiveMarksProps {
+  side: number;
+  projection: Projection;
+}
 
-function SettledMarks({ projection }: { projection: Projection }): ReactElement {
-  const { live } = useServices();
-  const count = useOpenSession(settledCount);
+/** A side's balls, but for the last few. */
+function olderBalls(bout: Bout, side: number): LoggedBall[] {
+  const balls = ballsOf(bout, side);
+  return balls.slice(0, Math.trunc((balls.length - 1) / BATCH) * BATCH);
+}
+
+function OlderMarks({ side, projection }: LiveMarksProps): ReactElement {
+  const balls = useBout(useShallow((bout: Bout) => olderBalls(bout, side)));
+  return <BallMarks balls={balls ?? []} projection={projection} />;
+}
+
+function RecentMarks({ side, projection }: LiveMarksProps): ReactElement {
+  const log = useBout(({ balls }) => balls) ?? [];
+  const olderCount = useBout((bout) => olderBalls(bout, side).length);
+  const balls = ballsOf({ balls: log }, side);
+  const latest = log.at(-1);
   return (
-    <BallMarks
-      balls={live.state.getState()?.impacts.slice(0, count) ?? []}
-      projection={projection}
-    />
+    <>
+      <BallMarks balls={balls.slice(olderCount)} projection={projection} />
+      <UntappedMisses
+        count={balls.filter((ball) => isMiss(ball.kind) && !hasPosition(ball)).length}
+      />
+      {latest?.hitter === side && <BallRing ball={latest} projection={projection} />}
+    </>
   );
 }
 
-function RecentMarks({ projection }: { projection: Projection }): ReactElement {
-  const count = useOpenSession(settledCount);
-  const balls = useOpenSession(({ impacts }) => impacts) ?? [];
-  return <BallMarks balls={balls.slice(count)} projection={projection} ringLatest />;
-}
-
 /** A tap redraws only the last few balls, however many came before. */
-export function LiveMarks({ projection }: { projection: Projection }): ReactElement {
+export function LiveMarks(props: LiveMarksProps): ReactElement {
   return (
     <>
-      <TableLayer projection={projection}>
-        <SettledMarks projection={projection} />
-      </TableLayer>
-      <TableLayer projection={projection} changesOften>
-        <RecentMarks projection={projection} />
-      </TableLayer>
+      <TableCanvas projection={props.projection}>
+        <OlderMarks {...props} />
+      </TableCanvas>
+      <TableCanvas projection={props.projection}>
+        <RecentMarks {...props} />
+      </TableCanvas>
     </>
   );
 }

@@ -1,72 +1,72 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { FitTable } from '@/components/table/FitTable';
 import { projectionFor } from '@/components/table/projection';
 import { TableDiagram } from '@/components/table/TableDiagram';
-import { Card } from '@/components/ui/Card';
-import { Hint, Text } from '@/components/ui/Text';
-import { useOpenSession } from '@/hooks/useOpenSession';
+import { BRIEF_TOUCH_MS } from '@/components/touch/timing';
+import { useTouchTarget } from '@/components/touch/useTouchTarget';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
-import { isFull } from '@/rules/recording';
+import { joinDetails } from '@/i18n/formats';
 import { isOnTable, roundPoint, type QuarterTurns } from '@/rules/table';
 import type { ZoneConfig } from '@/rules/zones';
 
 import { BallSpots } from './BallSpots';
 import { LiveMarks } from './LiveMarks';
-import { useTouchTarget } from './TouchSurface';
+import { sideLook } from './side-looks';
+import { TableNotice } from './TableNotice';
 
-/** Says why the table takes no taps. */
-function Veil(): ReactNode {
-  const { t } = useWords();
-  const paused = useOpenSession(({ state }) => state === 'paused');
-  const full = useOpenSession(isFull);
-  if (!paused && !full) return null;
-  const reason = full ? 'full' : 'paused';
-  return (
-    <View className="pointer-events-none absolute inset-0 items-center justify-center rounded-xl bg-typography-900/40 p-3">
-      <Card role="alert" className="max-w-full">
-        <Text variant="heading" className="text-center">
-          {t(`live.${reason}.title`)}
-        </Text>
-        <Hint className="text-center">{t(`live.${reason}.hint`)}</Hint>
-      </Card>
-    </View>
-  );
-}
+/** Two halves meet at their nets. Indexed by quarter turns. */
+const TOWARDS_THE_NET = [
+  'items-center justify-end',
+  'items-start justify-center',
+  'items-center justify-start',
+  'items-end justify-center',
+];
 
-export function LiveTable({
-  config,
-  turns,
-}: {
+interface LiveTableProps {
   config: ZoneConfig;
   turns: QuarterTurns;
-}): ReactElement {
+  /** When both players are scored: the one whose shots land on this half. */
+  hitter?: { side: number; name: string };
+  children?: ReactNode;
+}
+
+export function LiveTable({ config, turns, hitter, children }: LiveTableProps): ReactElement {
   const { t, say } = useWords();
   const { live } = useServices();
   const projection = projectionFor(turns);
+  const side = hitter?.side ?? 0;
+  const { suffix, ground } = sideLook(side);
 
-  const diagram = useTouchTarget((spot) => {
+  const diagram = useTouchTarget(({ spot }) => {
     const point = roundPoint(projection.toTable(spot));
-    const onTable = isOnTable(point);
-    if (onTable) live.tap(point);
+    const recorder = live.recorder();
+    if (isOnTable(point)) return void recorder.tap(point, side);
     // The margin waits for the release: a thumb that grips the tablet is not an out ball.
-    return () => !onTable && live.tap(point);
+    return {
+      onRelease: (heldMs = Infinity) => heldMs < BRIEF_TOUCH_MS && recorder.tap(point, side),
+    };
   });
 
   return (
-    <FitTable projection={projection}>
+    <FitTable projection={projection} className={hitter && TOWARDS_THE_NET[turns]}>
       <TableDiagram
         ref={diagram}
         projection={projection}
-        label={t('table.inWords', { zones: say.zones(config) })}
+        label={joinDetails(hitter?.name, t('table.description', { zones: say.zones(config) }))}
         config={config}
-        testID="table"
+        hitter={hitter && { name: hitter.name, ground }}
+        testID={hitter ? `table${suffix}` : 'table'}
       >
-        <LiveMarks projection={projection} />
-        <BallSpots projection={projection} />
-        <Veil />
+        <LiveMarks side={side} projection={projection} />
+        <BallSpots
+          projection={projection}
+          hitterName={hitter?.name}
+          onPress={(point) => live.recorder().tap(point, side)}
+        />
+        {children}
+        <TableNotice side={side} />
       </TableDiagram>
     </FitTable>
   );

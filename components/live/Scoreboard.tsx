@@ -1,71 +1,66 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CARD } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
-import { useOpenSession } from '@/hooks/useOpenSession';
+import { Figure } from '@/components/shared/Figure';
+import { cardStyle } from '@/components/ui/Card';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useWords } from '@/hooks/useWords';
-import type { ScorerType } from '@/rules/scorers';
-import { ratioCounts, scoreOf, tallyOf, type Tally } from '@/rules/tally';
+import { SCORERS, type ScorerType } from '@/rules/scorers';
 
-import { LiveClock } from './LiveClock';
-import { Readout } from './Readout';
+import { LimitBar, LiveClock } from './LiveClock';
+import { BonusReading, CountsReading, RatioReading, ScoreReading } from './Readings';
 
-interface ReadingProps {
-  scorer: ScorerType;
-  of: (tally: Tally) => string;
-}
+const SIZES = {
+  small: { clock: 'title', score: 'heading', ratio: 'heading' },
+  medium: { clock: 'figure', score: 'title', ratio: 'title' },
+  large: { clock: 'display', score: 'display', ratio: 'hero' },
+} as const;
 
-/** A bare string that follows the tally, so that a tap redraws nothing around it. */
-function Reading({ scorer, of }: ReadingProps): string {
-  return of(tallyOf(scorer, useOpenSession(({ impacts }) => impacts) ?? []));
-}
-
+/** One player's clock, score and ratio. Beside a tablet's table, they stack to fill the height. */
 export function Scoreboard({ scorer }: { scorer: ScorerType }): ReactElement {
-  const { t, format, say } = useWords();
-  const { short, wide, landscape } = useScreenShape();
-  const oneRow = short || (wide && !landscape);
-  const stacked = landscape && !short;
-  const card = `${CARD} ${short ? 'px-2 py-1' : 'px-4 py-2'}`;
-  const [figure, note] = short ? (['heading', 'caption'] as const) : (['figure', 'small'] as const);
-  const clockSize = wide ? 84 : 60;
-
-  function counts(tally: Tally): string {
-    const fraction = ratioCounts(tally);
-    const tight = short || (!wide && fraction.total >= 100);
-    return tight ? t('figure.outOf', { ...fraction }) : say.counts(scorer, fraction);
-  }
+  const { t } = useWords();
+  const { narrow, flat, tablet, wide, landscape } = useScreenShape();
+  const onPhone = narrow || (flat && !wide) ? SIZES.small : SIZES.medium;
+  const sizes = tablet && wide ? SIZES.large : onPhone;
+  const stacked = tablet && landscape;
+  const countLabel = (
+    <>
+      {t('figure.count')} · <BonusReading side={0} />
+    </>
+  );
 
   return (
-    <View className={`gap-2 ${oneRow ? 'flex-row' : ''}`}>
-      <LiveClock size={short ? 36 : clockSize} />
-      <View className={`gap-2 ${stacked ? '' : 'flex-row'} ${oneRow ? 'flex-1' : ''}`}>
-        <View className={`${card} ${stacked ? '' : 'flex-[2]'}`}>
-          <Text variant={note} tone="muted" numberOfLines={1}>
-            {t(scorer === 'smash' ? 'figure.smashes' : 'live.score')}
-          </Text>
-          <Readout variant={figure} testID="score">
-            <Reading scorer={scorer} of={(tally) => format.number(scoreOf(tally))} />
-          </Readout>
-          {scorer === 'smash' && (
-            <Readout variant={note} tone="muted">
-              <Reading scorer={scorer} of={({ bonusScore }) => say.points(bonusScore)} />
-            </Readout>
-          )}
-        </View>
-        <View className={`${card} ${stacked ? '' : 'flex-[3]'}`}>
-          <Text variant={note} tone="muted">
-            {t('figure.ratio')}
-          </Text>
-          <Readout variant={figure} testID="ratio">
-            <Reading scorer={scorer} of={({ ratio }) => format.ratio(ratio)} />
-          </Readout>
-          <Readout variant={note} tone="muted">
-            <Reading scorer={scorer} of={counts} />
-          </Readout>
-        </View>
+    <View
+      className={cardStyle({ className: `mx-3 gap-1 px-2.5 pb-2 pt-1 ${stacked ? 'flex-1' : ''}` })}
+    >
+      <View
+        className={
+          stacked ? 'flex-1 items-center justify-evenly' : 'flex-row items-center justify-between'
+        }
+      >
+        <LiveClock size={sizes.clock} />
+        <Figure
+          label={SCORERS[scorer].headline === 'count' ? countLabel : t('live.score')}
+          size={sizes.score}
+          testID="score"
+          className="items-center"
+        >
+          <ScoreReading side={0} />
+        </Figure>
+        <Figure
+          label={
+            <>
+              {t('figure.ratio')} · <CountsReading side={0} />
+            </>
+          }
+          size={sizes.ratio}
+          testID="ratio"
+          className={stacked ? 'items-center' : 'min-w-[34%] items-end'}
+        >
+          <RatioReading side={0} />
+        </Figure>
       </View>
+      <LimitBar />
     </View>
   );
 }

@@ -1,41 +1,57 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { Row } from '@/components/shared/Row';
+import { RowGroup } from '@/components/shared/RowGroup';
 import { MarkIcon } from '@/components/table/MarkIcon';
-import { Card } from '@/components/ui/Card';
-import { Hint, Text } from '@/components/ui/Text';
+import { Hint } from '@/components/ui/Text';
 import { useWords } from '@/hooks/useWords';
-import type { Impact } from '@/rules/impacts';
-import { recordedKinds } from '@/rules/scorers';
-import type { Session } from '@/rules/session';
-import { subtotalOf } from '@/rules/tally';
+import { joinDetails } from '@/i18n/formats';
+import { missesAmong, missesOver } from '@/rules/misses';
+import { scoreParts } from '@/rules/score-parts';
+import { isLayer, isMiss, recordedKinds, type ImpactKind } from '@/rules/scorers';
+import { tallyOf } from '@/rules/tally';
+import { COEFFICIENT_FIELDS } from '@/rules/zones';
 
-export function KindTotals({
-  session,
-  impacts,
-}: {
-  session: Session;
-  impacts?: readonly Impact[];
-}): ReactElement {
-  const { t, say } = useWords();
+import { MissRow } from './MissRow';
+import type { ReportProps } from './ScoreCard';
+
+function KindRow({ session, impacts, kind }: ReportProps & { kind: ImpactKind }): ReactElement {
+  const { t, format, say } = useWords();
+  const config = session.configSnapshot;
+  const own = impacts?.filter((impact) => impact.kind === kind);
+  const parts = scoreParts(config, own ?? []).map(({ outcome, ...part }) =>
+    t(`results.part.${outcome}`, part),
+  );
+  const making =
+    isLayer(kind) && parts.length > 0
+      ? joinDetails(
+          ...parts,
+          t('results.coefficient', { value: format.number(config[COEFFICIENT_FIELDS[kind]]) }),
+        )
+      : undefined;
   return (
-    <Card className="gap-1">
-      {recordedKinds(session).map((kind) => (
-        <View key={kind} testID={`total-${kind}`} className="flex-row items-center gap-2">
-          <MarkIcon kind={kind} />
-          <Text className="flex-1">{t(`kind.${kind}.total`)}</Text>
-          <Text variant="strong">{session.counts[kind]}</Text>
-          <Hint className="min-w-16 text-right">
-            {impacts && say.points(subtotalOf(session.scorerType, impacts, [kind]).bonusScore)}
-          </Hint>
-        </View>
+    <Row
+      leading={<MarkIcon kind={kind} />}
+      title={joinDetails(t(`kind.${kind}.total`), String(session.counts[kind]))}
+      subtitle={making}
+      trailing={own && <Hint>{say.points(tallyOf(session.scorerType, own).bonusScore)}</Hint>}
+      testID={`total-${kind}`}
+    />
+  );
+}
+
+/** The count and the bonus of each kind of ball. */
+export function KindTotals({ session, impacts }: ReportProps): ReactElement {
+  const goodKinds = recordedKinds(session).filter((kind) => !isMiss(kind));
+  return (
+    <RowGroup>
+      {goodKinds.map((kind) => (
+        <KindRow key={kind} session={session} impacts={impacts} kind={kind} />
       ))}
-      <View className="mt-1 flex-row items-center gap-2 border-t border-outline-100 pt-2">
-        <Text variant="strong" className="flex-1">
-          {t('figure.score')}
-        </Text>
-        <Text variant="strong">{say.points(session.bonusScore)}</Text>
-      </View>
-    </Card>
+      <MissRow
+        scorer={session.scorerType}
+        misses={impacts ? missesAmong(impacts) : missesOver([session])}
+      />
+    </RowGroup>
   );
 }

@@ -1,66 +1,75 @@
 import { useState, type ReactElement } from 'react';
 
-import { Later } from '@/components/layout/Later';
-import { Choice } from '@/components/shared/Choice';
-import { dotted } from '@/components/shared/dotted';
+import { Section } from '@/components/layout/Section';
 import { BallMap } from '@/components/table/BallMap';
+import { FitTable } from '@/components/table/FitTable';
 import { LayerChips } from '@/components/table/LayerChips';
 import { PlacementGrid } from '@/components/table/PlacementGrid';
+import { NET_AT_BOTTOM } from '@/components/table/projection';
+import { WholeTable } from '@/components/table/WholeTable';
 import { Hint } from '@/components/ui/Text';
 import { useWords } from '@/hooks/useWords';
-import type { Impact } from '@/rules/impacts';
+import { joinDetails } from '@/i18n/formats';
 import { placementOf } from '@/rules/placement';
-import { recordedKinds } from '@/rules/scorers';
-import type { Session } from '@/rules/session';
+import { isLayer } from '@/rules/scorers';
 import { ratioCounts, tallyOf } from '@/rules/tally';
 
-const VIEWS = ['balls', 'grid'] as const;
+import type { ReportProps } from './ScoreCard';
 
-/** The chips filter the map and give a subtotal. The session's own figures do not move. */
-export function ResultMap({
-  session,
-  impacts,
-}: {
-  session: Session;
-  impacts: readonly Impact[];
-}): ReactElement {
+interface ResultMapProps extends ReportProps {
+  /** In a body that scrolls: how much of the screen's height to leave for the rest. */
+  leaves?: number;
+}
+
+/** The balls or the grid, with the chips that filter the layers. By default it fills its parent. */
+export function ResultMap({ session, impacts, leaves }: ResultMapProps): ReactElement {
   const { t, format, say } = useWords();
-  const { scorerType } = session;
-  const [view, setView] = useState<(typeof VIEWS)[number]>('balls');
+  const [asGrid, setAsGrid] = useState(false);
   const [layers, setLayers] = useState(session.layers);
-  const kinds = recordedKinds({ scorerType, layers });
-  const shown = impacts.filter(({ kind }) => kinds.includes(kind));
-  const subtotal = tallyOf(scorerType, shown);
-  const figures = dotted(
-    say.points(subtotal.bonusScore),
-    format.ratio(subtotal.ratio),
-    t('figure.outOf', { ...ratioCounts(subtotal) }),
+  const config = session.configSnapshot;
+  const isFiltered = layers.length < session.layers.length;
+  const shown = (impacts ?? []).filter(
+    ({ kind }) => !isFiltered || (isLayer(kind) && layers.includes(kind)),
+  );
+  const subtotal = tallyOf(session.scorerType, shown);
+  const picture = asGrid ? (
+    <PlacementGrid
+      placement={isFiltered ? placementOf(shown) : session.placement}
+      config={config}
+    />
+  ) : (
+    <BallMap config={config} impacts={shown} />
   );
 
   return (
-    <>
-      {session.layers.length > 0 && (
-        <>
-          <LayerChips offered={session.layers} chosen={layers} atLeast={1} onChange={setLayers} />
-          <Hint aria-live="polite" testID="subtotal">
-            {t('results.subtotal', { figures })}
-          </Hint>
-        </>
-      )}
-      {view === 'balls' ? (
-        <BallMap config={session.configSnapshot} impacts={shown} />
+    <Section
+      title={t('results.map')}
+      link={{
+        label: t(asGrid ? 'results.showBalls' : 'results.showGrid'),
+        onPress: () => setAsGrid(!asGrid),
+        testID: 'map-view',
+      }}
+      className={leaves ? '' : 'flex-1'}
+    >
+      {leaves ? (
+        <WholeTable leaves={leaves}>{picture}</WholeTable>
       ) : (
-        <PlacementGrid placement={placementOf(shown)} />
+        <FitTable projection={NET_AT_BOTTOM}>{picture}</FitTable>
       )}
-      <Later>
-        <Choice
-          label={t('results.map')}
-          options={VIEWS}
-          chosen={view}
-          nameOf={(option) => t(`results.view.${option}`)}
-          onChoose={setView}
-        />
-      </Later>
-    </>
+      {session.layers.length > 0 && (
+        <LayerChips offered={session.layers} chosen={layers} atLeast={1} onChange={setLayers} />
+      )}
+      {isFiltered && (
+        <Hint testID="subtotal">
+          {t('results.subtotal', {
+            figures: joinDetails(
+              say.points(subtotal.bonusScore),
+              format.ratio(subtotal.ratio),
+              t('figure.inZone', { ...ratioCounts(subtotal) }),
+            ),
+          })}
+        </Hint>
+      )}
+    </Section>
   );
 }

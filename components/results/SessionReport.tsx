@@ -1,55 +1,84 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Columns } from '@/components/layout/Columns';
-import { Later } from '@/components/layout/Later';
-import { Notice } from '@/components/shared/Notice';
-import type { LoadedImpacts } from '@/hooks/useImpacts';
+import { Screen, type ScreenProps } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { SidePanel } from '@/components/layout/SidePanel';
+import { Avatar } from '@/components/ui/Avatar';
+import { useAgainst } from '@/hooks/useOpponentName';
+import { usePlayer } from '@/hooks/usePlayers';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useWords } from '@/hooks/useWords';
-import type { Session } from '@/rules/session';
+import { joinDetails } from '@/i18n/formats';
 
-import { Headline } from './Headline';
-import { InWords } from './InWords';
+import { Advice } from './Advice';
 import { KindTotals } from './KindTotals';
-import { Misses } from './Misses';
 import { ResultMap } from './ResultMap';
+import { ScoreCard, type ReportProps } from './ScoreCard';
 
-interface SessionReportProps {
-  session: Session;
-  impacts: LoadedImpacts;
-  /** What can be done with the session. */
+/** The title, the score card and the bar of buttons, which stay in view with the map. */
+const HEIGHT_AROUND_MAP = 430;
+
+export interface ReportFrame extends Pick<ScreenProps, 'onBack' | 'footer'> {
+  notices: ReactNode;
+}
+
+export interface SideReport extends ReportProps {
+  menu: ReactNode;
+}
+
+interface SessionReportProps extends SideReport, ReportFrame {
+  playedOn?: string;
+  /** What follows the figures. */
   children?: ReactNode;
 }
 
-export const SessionReport = memo(function SessionReport({
+/** The Results screen of one session, saved or not. */
+export function SessionReport({
   session,
-  impacts: loaded,
+  impacts,
+  menu,
+  notices,
+  playedOn,
   children,
+  ...frame
 }: SessionReportProps): ReactElement {
-  const { t } = useWords();
-  const { wide } = useScreenShape();
-  const impacts = loaded === 'unreadable' ? undefined : loaded;
-  const map = impacts ? (
-    <ResultMap session={session} impacts={impacts} />
-  ) : (
-    <Notice tone="error" message={t('results.ballsUnreadable')} />
+  const { t, say } = useWords();
+  const { landscape } = useScreenShape();
+  const player = usePlayer(session.playerId);
+  const scorer = session.scorerType;
+  const subtitle = joinDetails(
+    player?.className,
+    t(`scorer.${scorer}.name`),
+    useAgainst(session),
+    say.timePlayed(session),
+    playedOn,
   );
 
-  return (
-    <Columns
-      first={
-        <>
-          <Headline session={session} />
-          {impacts && <InWords scorer={session.scorerType} impacts={impacts} />}
-          {!wide && map}
-          <Later>
-            <KindTotals session={session} impacts={impacts} />
-            <Misses placement={session.placement} />
-            {children}
-          </Later>
-        </>
-      }
-      second={wide && map}
-    />
+  const figures = (
+    <Screen
+      {...frame}
+      title={say.player(player)}
+      subtitle={subtitle}
+      leading={!frame.onBack && player && <Avatar large name={player.name} />}
+      action={menu}
+    >
+      <ScrollBody>
+        {notices}
+        <ScoreCard session={session} impacts={impacts} />
+        {!landscape && <ResultMap session={session} impacts={impacts} leaves={HEIGHT_AROUND_MAP} />}
+        <KindTotals session={session} impacts={impacts} />
+        <Advice scorer={scorer} sessions={[session]} />
+        {children}
+      </ScrollBody>
+    </Screen>
   );
-});
+  if (!landscape) return figures;
+
+  const map = (
+    <View className="flex-1 py-2 pl-4">
+      <ResultMap session={session} impacts={impacts} />
+    </View>
+  );
+  return <SidePanel beside={map}>{figures}</SidePanel>;
+}

@@ -1,78 +1,82 @@
-import { memo, type ReactElement } from 'react';
-import { Path } from 'react-native-svg';
+import type { ReactElement, ReactNode } from 'react';
+import { G, Path } from 'react-native-svg';
 
 import { colors } from '@/constants/colors';
-import { hasPosition, type Ball } from '@/rules/impacts';
-import { clamp } from '@/rules/numbers';
-import { IMPACT_KINDS, isMiss, type ImpactKind } from '@/rules/scorers';
+import { groupBy } from '@/rules/collections';
+import { hasPosition, type Ball, type Impact } from '@/rules/impacts';
+import { isMiss } from '@/rules/scorers';
 import { isOnTable, type Point } from '@/rules/table';
 
 import { circle, MARKS } from './marks';
 import type { Projection } from './projection';
+import { TableLabel } from './TableLabels';
 
-const RING = circle(70);
-const EDGE = 40;
+const RING = circle(56);
+const UNTAPPED_CORNER: Point = { x: 72, y: 64 };
 
-/** Misses with no position share a corner of the margin. */
-const cornerSpot = (index: number): Point => ({
-  x: 80 + 62 * (index % 2),
-  y: index % 4 < 2 ? 80 : 142,
-});
-
-interface Drawing {
-  paths: Partial<Record<ImpactKind, string>>;
-  latest?: { at: string; mark: ImpactKind };
-}
-
-function draw(balls: readonly Ball[], { toDiagram, width, height }: Projection): Drawing {
-  const drawing: Drawing = { paths: {} };
-  let inCorner = 0;
-  for (const ball of balls) {
-    const placed = hasPosition(ball);
-    drawing.latest = undefined;
-    if (!placed && !isMiss(ball.kind)) continue;
-    const { x, y } = placed ? toDiagram(ball) : cornerSpot(inCorner++);
-    const at = `M${clamp(x, EDGE, width - EDGE)} ${clamp(y, EDGE, height - EDGE)}`;
-    const mark = placed && isOnTable(ball) ? ball.kind : 'out';
-    drawing.paths[mark] = (drawing.paths[mark] ?? '') + at + MARKS[mark].shape;
-    drawing.latest = { at, mark };
-  }
-  return drawing;
-}
-
-const KindPath = memo(function KindPath({
-  kind,
-  path,
-}: {
-  kind: ImpactKind;
-  path: string;
-}): ReactElement {
-  return <Path d={path} {...MARKS[kind].paint} testID={`marks-${kind}`} />;
-});
+const moveTo = ({ x, y }: Point): string => `M${x} ${y}`;
 
 interface BallMarksProps {
   balls: readonly Ball[];
   projection: Projection;
-  ringLatest?: boolean;
 }
 
 /** One path a kind, so that the 500th ball costs no more nodes than the first. */
-export function BallMarks({ balls, projection, ringLatest }: BallMarksProps): ReactElement {
-  const { paths, latest } = draw(balls, projection);
+export function BallMarks({ balls, projection }: BallMarksProps): ReactNode {
+  const byMark = groupBy(balls.filter(hasPosition), (ball) =>
+    isOnTable(ball) ? ball.kind : 'out',
+  );
+  return [...byMark].map(([kind, alike]) => (
+    <Path
+      key={kind}
+      d={alike.map((ball) => moveTo(projection.toMark(ball)) + MARKS[kind].shape).join('')}
+      {...MARKS[kind].paint}
+      testID={`marks-${kind}`}
+    />
+  ));
+}
+
+/** The misses that a button added, as one cross with their count. */
+export function UntappedMisses({ count = 0 }: { count?: number }): ReactNode {
   return (
-    <>
-      {IMPACT_KINDS.map(
-        (kind) => paths[kind] && <KindPath key={kind} kind={kind} path={paths[kind]} />,
-      )}
-      {ringLatest && (
-        <Path
-          d={latest ? latest.at + RING : 'M0 0'}
-          fill="none"
-          stroke={latest?.mark === 'out' ? colors.error[700] : colors.table.line}
-          strokeWidth={10}
-          testID="ring"
-        />
-      )}
-    </>
+    count > 0 && (
+      <G testID="untapped-misses">
+        <Path d={moveTo(UNTAPPED_CORNER) + MARKS.out.shape} {...MARKS.out.paint} />
+        <TableLabel
+          x={UNTAPPED_CORNER.x + 68}
+          y={50}
+          size={68}
+          anchor="start"
+          color={colors.danger.DEFAULT}
+        >
+          {String(count)}
+        </TableLabel>
+      </G>
+    )
+  );
+}
+
+function ringColor({ kind, zoneId }: Impact): string {
+  if (isMiss(kind)) return colors.danger.DEFAULT;
+  return zoneId ? colors.ink : colors.card;
+}
+
+export function BallRing({
+  ball,
+  projection,
+}: {
+  ball: Impact;
+  projection: Projection;
+}): ReactElement | null {
+  if (!hasPosition(ball) && !isMiss(ball.kind)) return null;
+  const centre = hasPosition(ball) ? projection.toMark(ball) : UNTAPPED_CORNER;
+  return (
+    <Path
+      d={moveTo(centre) + RING}
+      fill="none"
+      stroke={ringColor(ball)}
+      strokeWidth={10}
+      testID="ring"
+    />
   );
 }

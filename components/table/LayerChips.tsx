@@ -18,15 +18,13 @@ interface LayerChipsProps {
 export function LayerChips({ offered, chosen, atLeast, onChange }: LayerChipsProps): ReactElement {
   const { t } = useWords();
   return (
-    <View role="group" aria-label={t('setup.layers')} className="-my-1 flex-row flex-wrap gap-x-1">
+    <View role="group" aria-label={t('setup.layers')} className="flex-row flex-wrap gap-1">
       {offered.map((layer) => {
         const toggled = toggleLayer(chosen, layer);
         return (
           <Chip
             key={layer}
-            role="checkbox"
-            fill
-            label={t(`layer.${layer}`)}
+            label={t(`kind.${layer}.total`)}
             leading={<MarkIcon kind={layer} />}
             checked={chosen.includes(layer)}
             disabled={toggled.length < atLeast}

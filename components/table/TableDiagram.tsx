@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import type { ZoneConfig } from '@/rules/zones';
 
 import type { Projection } from './projection';
+import { TableCanvas } from './TableCanvas';
 import { MarginLabels, ZoneLabels } from './TableLabels';
-import { TableLayer } from './TableLayer';
 import { TableTop } from './TableTop';
 
 interface TableDiagramProps {
@@ -13,10 +13,12 @@ interface TableDiagramProps {
   /** The picture in words. */
   label: string;
   config?: ZoneConfig;
+  /** When two are scored: whose shots land here, and the class that colours their margin. */
+  hitter?: { name: string; ground: string };
   /** Set on exactly the playing surface. */
   testID?: string;
   ref?: Ref<View>;
-  /** Layers and controls that lie over the table. */
+  /** Drawings and controls that lie over the table. */
   children?: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function TableDiagram({
   projection,
   label,
   config,
+  hitter,
   testID,
   ref,
   children,
@@ -33,21 +36,20 @@ export function TableDiagram({
   return (
     <View
       ref={ref}
-      className="w-full rounded-xl bg-table-margin"
+      className={`w-full rounded-xl ${hitter?.ground ?? 'bg-line-subtle'}`}
       style={{ aspectRatio: projection.width / projection.height }}
     >
-      <TableLayer projection={projection}>
+      <TableCanvas projection={projection}>
         <TableTop projection={projection} config={config} />
         {config && <ZoneLabels projection={projection} config={config} />}
-        <MarginLabels projection={projection} />
-      </TableLayer>
+        <MarginLabels projection={projection} hitterName={hitter?.name} />
+      </TableCanvas>
       <View
         accessible
         role="img"
         aria-label={label}
         testID={testID}
-        // In front, so that a browser soon finds what a finger has touched.
-        className="absolute web:z-10"
+        className="absolute"
         style={{ left, top, right: left, bottom: top }}
       />
       {children}

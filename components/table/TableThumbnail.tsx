@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import Svg from 'react-native-svg';
 
-import { colors } from '@/constants/colors';
 import type { ZoneConfig } from '@/rules/zones';
 
 import { NET_AT_BOTTOM } from './projection';
@@ -25,7 +24,7 @@ export function TableThumbnail({ config, size, children }: TableThumbnailProps):
       height={Math.round((size * height) / width)}
       viewBox={`${x} ${y} ${width} ${height}`}
     >
-      <TableTop projection={NET_AT_BOTTOM} config={config} zoneColor={colors.primary[300]} />
+      <TableTop projection={NET_AT_BOTTOM} config={config} />
       {children}
     </Svg>
   );

@@ -12,10 +12,10 @@ export const circle = (radius: number): string =>
 
 const solid = (shape: string, fill: string): Mark => ({
   shape,
-  paint: { fill, stroke: colors.ball.edge, strokeWidth: 6 },
+  paint: { fill, stroke: colors.ink, strokeWidth: 6 },
 });
 
-const DOT = solid(circle(27), colors.ball.white);
+const DOT = solid(circle(27), colors.card);
 const DIAMOND = solid('m0-40l40 40-40 40-40-40z', colors.ball.orange);
 
 /** Within a scorer, kinds differ by shape as well as colour. */
@@ -24,10 +24,10 @@ export const MARKS: Record<ImpactKind, Mark> = {
   point: solid('m-26-26h52v52h-52z', colors.ball.yellow),
   winner: DIAMOND,
   smashWon: DIAMOND,
-  smashLost: solid('m-36-26h72l-36 62z', colors.ball.white),
+  smashLost: solid('m-36-26h72l-36 62z', colors.card),
   landed: DOT,
   out: {
     shape: 'm-25-25l50 50m0-50l-50 50',
-    paint: { fill: 'none', stroke: colors.error[700], strokeWidth: 14, strokeLinecap: 'round' },
+    paint: { fill: 'none', stroke: colors.danger.DEFAULT, strokeWidth: 14, strokeLinecap: 'round' },
   },
 };

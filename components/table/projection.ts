@@ -1,7 +1,10 @@
+import { clamp } from '@/rules/numbers';
 import { HALF_DEPTH_CM, TABLE_WIDTH_CM, type Point, type QuarterTurns } from '@/rules/table';
 
 /** The diagram is drawn in millimetres of the real table. */
 const MARGIN = 190;
+/** How far off the table a cross is drawn, at most. The rim beyond is kept for words. */
+const CROSS_REACH = 72;
 
 export interface Box extends Point {
   width: number;
@@ -15,6 +18,8 @@ export interface Projection {
   /** The playing surface, without its margin. */
   surface: Box;
   toDiagram(point: Point): Point;
+  /** Where a ball that landed at this point is drawn. */
+  toMark(point: Point): Point;
   /** From fractions of the whole diagram, margin included. */
   toTable(fraction: Point): Point;
   boxBetween(from: Point, to: Point): Box;
@@ -39,6 +44,12 @@ export function projectionFor(turns: QuarterTurns): Projection {
       x: Math.round(MARGIN + x * surface.width),
       y: Math.round(MARGIN + y * surface.height),
     };
+  }
+
+  function toMark(point: Point): Point {
+    const { x, y } = toDiagram(point);
+    const rim = MARGIN - CROSS_REACH;
+    return { x: clamp(x, rim, width - rim), y: clamp(y, rim, height - rim) };
   }
 
   function toTable(fraction: Point): Point {
@@ -66,6 +77,7 @@ export function projectionFor(turns: QuarterTurns): Projection {
     height,
     surface,
     toDiagram,
+    toMark,
     toTable,
     boxBetween,
     place: ({ x, y }) => ({ left: `${(100 * x) / width}%`, top: `${(100 * y) / height}%` }),

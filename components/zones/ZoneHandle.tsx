@@ -1,54 +1,35 @@
-import { useRef, type ReactElement, type RefObject } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { NET_AT_BOTTOM } from '@/components/table/projection';
+import type { Grip } from '@/components/touch/finger-tracker';
+import { useTouchTarget } from '@/components/touch/useTouchTarget';
 import { Icon } from '@/components/ui/Icon';
 import { useWords } from '@/hooks/useWords';
-import { snap } from '@/rules/numbers';
-import type { ZoneId, ZoneSize } from '@/rules/zones';
+import type { ZoneId } from '@/rules/scorers';
+import type { ZoneSize } from '@/rules/zones';
 
 interface ZoneHandleProps {
   zone: ZoneId;
   size: ZoneSize;
-  diagram: RefObject<View | null>;
+  onGrab: () => Grip | undefined;
+  /** For a screen reader, which steps the size rather than drags it. */
   onResize: (pct: number) => void;
 }
 
-/** Sits on a zone's inner line, and stops at the size's limits. */
-export function ZoneHandle({ zone, size, diagram, onResize }: ZoneHandleProps): ReactElement {
+/** Sits on a zone's inner line. */
+export function ZoneHandle({ zone, size, onGrab, onResize }: ZoneHandleProps): ReactElement {
   const { t } = useWords();
-  const grip = useRef({ from: 0, pct: 0, pctPerPoint: 0 });
+  const handle = useTouchTarget(onGrab);
   const sideways = size.field === 'sideWidthPct';
   const line = (zone === 'left' ? size.pct : 100 - size.pct) / 100;
   const centre = NET_AT_BOTTOM.toDiagram(
     sideways ? { x: line, y: zone === 'left' ? 0.62 : 0.38 } : { x: 0.5, y: line },
   );
-  const along = ({ nativeEvent }: GestureResponderEvent): number =>
-    sideways ? nativeEvent.pageX : nativeEvent.pageY;
-
-  function resize(pct: number): void {
-    const allowed = snap(pct, size.range);
-    if (allowed !== size.pct) onResize(allowed);
-  }
-
-  function takeHold(event: GestureResponderEvent): void {
-    if (!diagram.current) return;
-    const scale = diagram.current.getBoundingClientRect().width / NET_AT_BOTTOM.width;
-    const span = NET_AT_BOTTOM.surface[sideways ? 'width' : 'height'] * scale;
-    grip.current = {
-      from: along(event),
-      pct: size.pct,
-      pctPerPoint: (zone === 'right' ? -100 : 100) / span,
-    };
-  }
-
-  function drag(event: GestureResponderEvent): void {
-    const { from, pct, pctPerPoint } = grip.current;
-    resize(pct + (along(event) - from) * pctPerPoint);
-  }
 
   return (
     <View
+      ref={handle}
       accessible
       // iOS knows no "slider" role.
       accessibilityRole="adjustable"
@@ -58,21 +39,17 @@ export function ZoneHandle({ zone, size, diagram, onResize }: ZoneHandleProps): 
       aria-valuenow={size.pct}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent }) =>
-        resize(size.pct + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        onResize(size.pct + (nativeEvent.actionName === 'increment' ? 1 : -1))
       }
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={takeHold}
-      onResponderMove={drag}
       testID={`handle-${zone}`}
-      className="absolute z-20 -ml-8 -mt-8 h-16 w-16 touch-none items-center justify-center web:cursor-grab"
+      className="absolute -ml-8 -mt-8 h-16 w-16 touch-none items-center justify-center web:cursor-grab"
       style={NET_AT_BOTTOM.place(centre)}
     >
       <View
-        className="h-6 w-14 items-center justify-center rounded-full bg-background-0"
+        className="h-6 w-14 items-center justify-center rounded-full bg-card"
         style={{ transform: [{ rotate: sideways ? '90deg' : '0deg' }] }}
       >
-        <Icon name="drag-handle" tone="primary" size={24} />
+        <Icon name="drag-handle" tone="primary" />
       </View>
     </View>
   );

@@ -5,31 +5,29 @@ import { useWords } from '@/hooks/useWords';
 import { differences, type Aspect } from '@/rules/comparison';
 import type { Session } from '@/rules/session';
 
-export function Comparability({
-  earlier,
-  later,
-}: {
+export interface ComparedSessions {
   earlier: Session;
   later: Session;
-}): ReactElement {
+}
+
+export function Comparability({ earlier, later }: ComparedSessions): ReactElement {
   const { t, format, say } = useWords();
   const describe: Record<Aspect, (session: Session) => string> = {
     mode: ({ mode }) => t(`mode.${mode}`),
-    duration: say.duration,
+    length: ({ limit }) => say.length(limit),
     timePlayed: ({ elapsedSec }) => format.clock(elapsedSec),
     zones: ({ configSnapshot }) => say.zones(configSnapshot),
     bonuses: ({ configSnapshot }) => say.bonuses(configSnapshot),
-    coefficients: ({ configSnapshot }) => say.coefficients(configSnapshot),
+    coefficients: say.coefficients,
     layers: ({ layers }) => say.layers(layers),
   };
   const lines = differences(earlier, later).map((aspect) =>
     t('compare.difference', {
       aspect: t(`compare.aspect.${aspect}`),
-      a: describe[aspect](earlier),
-      b: describe[aspect](later),
+      earlier: describe[aspect](earlier),
+      later: describe[aspect](later),
     }),
   );
-
-  if (lines.length === 0) return <Notice icon="check" message={t('compare.fair')} />;
-  return <Notice tone="warning" message={[t('compare.unfair'), ...lines].join('\n')} />;
+  if (lines.length === 0) return <Notice tone="sage" message={t('compare.fair')} />;
+  return <Notice tone="clay" message={[t('compare.unfair'), ...lines].join('\n')} />;
 }

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { TextRoom } from '@/components/layout/TextRoom';
+import { Button } from '@/components/ui/Button';
+import { useToast } from '@/components/ui/Toast';
+import { useClassInView } from '@/hooks/useClasses';
+import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
+import { NO_CLASS } from '@/rules/class-names';
+import type { ZoneConfig } from '@/rules/zones';
+
+interface ZoneSaveButtonsProps {
+  draft: ZoneConfig;
+  onSaved: () => void;
+}
+
+/** One Save, until another class has settings of its own that it would replace. */
+export function ZoneSaveButtons({ draft, onSaved }: ZoneSaveButtonsProps): ReactElement {
+  const { t } = useWords();
+  const { classes } = useServices();
+  const toast = useToast();
+  const { className, classes: withPupils } = useClassInView();
+  const anotherHasItsOwn = useStore(classes.state).some(
+    ({ id, drills }) => id !== className && withPupils.includes(id) && drills[draft.scorerType],
+  );
+  const ownLabel =
+    className === NO_CLASS ? t('zones.saveDefault') : t('zones.saveFor', { name: className });
+
+  function save(reach: 'thisClass' | 'allClasses'): void {
+    classes.saveZones(className, draft, reach);
+    toast({ message: t('zones.saved') });
+    onSaved();
+  }
+
+  return (
+    <>
+      {anotherHasItsOwn && (
+        <TextRoom atLeast={108}>
+          <Button
+            label={t('zones.saveForAll')}
+            onPress={() => save('allClasses')}
+            testID="zones-save-all"
+          />
+        </TextRoom>
+      )}
+      <TextRoom atLeast={108}>
+        <Button
+          variant="solid"
+          label={anotherHasItsOwn ? ownLabel : t('action.save')}
+          onPress={() => save(anotherHasItsOwn ? 'thisClass' : 'allClasses')}
+          testID="zones-save"
+        />
+      </TextRoom>
+    </>
+  );
+}
