@@ -1,116 +1,115 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { TabScreen } from '@/app/routes';
 import { ListBody } from '@/components/layout/ListBody';
 import { Screen } from '@/components/layout/Screen';
-import { GuardedDialog } from '@/components/pin/Guarded';
-import { ClassChips } from '@/components/players/ClassChips';
-import { PinHint } from '@/components/players/PinHint';
+import { DeletedPlayers } from '@/components/players/DeletedPlayers';
 import { PlayerForm } from '@/components/players/PlayerForm';
-import { RosterRow, type RosterRequest } from '@/components/players/RosterRow';
-import { Confirmation } from '@/components/shared/Confirmation';
-import { Signpost } from '@/components/shared/Signpost';
+import { RosterRow } from '@/components/players/RosterRow';
+import { EmptyMessage } from '@/components/shared/EmptyMessage';
+import { Picker } from '@/components/shared/Picker';
+import { RowGroupSlice } from '@/components/shared/RowGroup';
 import { Button } from '@/components/ui/Button';
+import { useClassInView } from '@/hooks/useClasses';
 import { useActivePlayers } from '@/hooks/usePlayers';
-import { useRoster } from '@/hooks/useRoster';
-import { useServices } from '@/hooks/useServices';
+import { useSessions } from '@/hooks/useSessions';
 import { useWords } from '@/hooks/useWords';
+import { classOf } from '@/rules/class-names';
+import { groupBy } from '@/rules/collections';
+import { sortedByName } from '@/rules/players';
 
 export function PlayersTab({ navigation }: TabScreen<'Players'>): ReactElement {
-  const { t } = useWords();
-  const { players } = useServices();
-  const [wantedClass, setWantedClass] = useState<string>();
-  const { classes, className, members } = useRoster(useActivePlayers(), wantedClass);
+  const { t, say } = useWords();
+  const players = useActivePlayers();
+  const sessions = useSessions();
+  const { classes } = useClassInView();
+  const [wantedFilter, setFilter] = useState<string>();
   const [adding, setAdding] = useState(false);
-  const [request, setRequest] = useState<RosterRequest>();
-  const close = (): void => setRequest(undefined);
-
-  const answer = useCallback(
-    (made: RosterRequest) => {
-      if (made.to === 'open') navigation.navigate('Progress', { playerId: made.player.id });
-      else setRequest(made);
-    },
-    [navigation],
+  const filter = classes.find((name) => name === wantedFilter);
+  const listed = useMemo(
+    () =>
+      sortedByName(players.filter((player) => filter === undefined || classOf(player) === filter)),
+    [players, filter],
   );
+  const sessionsByPlayer = useMemo(() => groupBy(sessions, ({ playerId }) => playerId), [sessions]);
 
   function pasteList(): void {
     // A filter left on would hide the class that is about to be added.
-    setWantedClass(undefined);
+    setFilter(undefined);
     navigation.navigate('PasteClass');
   }
 
-  const isEmpty = members.length === 0;
-  const addButton = (
-    <Button
-      variant="solid"
-      icon="add"
-      label={t(isEmpty ? 'players.add' : 'action.add')}
-      onPress={() => setAdding(true)}
-      testID="add-player"
-    />
+  const addButtons = (
+    <View className="flex-row flex-wrap gap-2 pb-3">
+      <Button
+        variant="solid"
+        icon="add"
+        label={t('players.add')}
+        onPress={() => setAdding(true)}
+        testID="add-player"
+        className="grow"
+      />
+      <Button
+        icon="content-paste"
+        label={t('paste.title')}
+        onPress={pasteList}
+        testID="paste-list"
+        className="grow"
+      />
+    </View>
   );
-  const pasteButton = (
-    <Button icon="content-paste" label={t('paste.title')} onPress={pasteList} testID="paste-list" />
+  const classFilter = (
+    <Picker
+      subject="filter"
+      title={t('players.class')}
+      options={[undefined, ...classes]}
+      chosen={filter}
+      nameOf={(name) => (name === undefined ? t('players.allClasses') : say.className(name))}
+      onChoose={setFilter}
+      className="max-w-[50%]"
+    />
   );
 
   return (
     <Screen
       title={t('tab.Players')}
-      subtitle={t('count.players', { count: members.length })}
-      action={!isEmpty && addButton}
+      subtitle={t('count.players', { count: listed.length })}
+      action={classes.length > 1 && classFilter}
     >
       <ListBody
-        data={members}
-        renderItem={({ item }) => <RosterRow player={item} onRequest={answer} />}
-        ListHeaderComponent={
-          isEmpty ? undefined : (
-            <View className="gap-2 pb-2">
-              <PinHint onOpenSettings={() => navigation.navigate('Settings')} />
-              {pasteButton}
-              {classes.length > 0 && (
-                <ClassChips
-                  classes={classes}
-                  chosen={className}
-                  onChoose={setWantedClass}
-                  otherwise={t('players.allClasses')}
-                />
-              )}
-            </View>
-          )
-        }
+        data={listed}
+        renderItem={({ item, index }) => (
+          <RowGroupSlice first={index === 0} last={index === listed.length - 1}>
+            <RosterRow
+              player={item}
+              sessionCount={sessionsByPlayer.get(item.id)?.length ?? 0}
+              onOpen={({ id }) => navigation.navigate('Progress', { playerId: id })}
+            />
+          </RowGroupSlice>
+        )}
+        ListHeaderComponent={listed.length > 0 ? addButtons : undefined}
         ListEmptyComponent={
-          <Signpost
+          <EmptyMessage
             icon="people"
             title={t('players.empty.title')}
             message={t('players.empty.message')}
           >
-            {addButton}
-            {pasteButton}
-          </Signpost>
+            {addButtons}
+          </EmptyMessage>
+        }
+        ListFooterComponent={
+          <View className="pt-3">
+            <DeletedPlayers />
+          </View>
         }
       />
       {adding && (
         <PlayerForm
-          suggestedClass={className}
-          onAdded={(added) => className && setWantedClass(added.className)}
+          suggestedClass={filter}
+          onAdded={(added) => filter !== undefined && setFilter(classOf(added))}
           onClose={() => setAdding(false)}
         />
-      )}
-      {request && (
-        <GuardedDialog onCancel={close}>
-          {request.to === 'edit' ? (
-            <PlayerForm player={request.player} onClose={close} />
-          ) : (
-            <Confirmation
-              title={t('players.deleteTitle', { name: request.player.name })}
-              message={t('players.deleteMessage')}
-              actionLabel={t('action.delete')}
-              onConfirm={() => players.markDeleted(request.player.id)}
-              onClose={close}
-            />
-          )}
-        </GuardedDialog>
       )}
     </Screen>
   );

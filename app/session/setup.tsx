@@ -1,113 +1,91 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { View, type ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { NotFound } from '@/app/not-found';
 import type { StackScreen } from '@/app/routes';
+import { DateNotice } from '@/components/home/DateNotice';
 import { OpenSessionNotice } from '@/components/home/OpenSessionNotice';
-import { Later } from '@/components/layout/Later';
+import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { Section } from '@/components/layout/Section';
-import { ScoringOptions } from '@/components/setup/ScoringOptions';
+import { ClassPicker } from '@/components/players/ClassPicker';
+import { DrillSettings } from '@/components/setup/DrillSettings';
+import { PlayerCountChoice } from '@/components/setup/PlayerCountChoice';
 import { SetupPlayers } from '@/components/setup/SetupPlayers';
-import { StartBar } from '@/components/setup/StartBar';
+import { StartButton } from '@/components/setup/StartButton';
 import { TemporarySetupNotice } from '@/components/setup/TemporarySetupNotice';
-import { ZoneSummary } from '@/components/setup/ZoneSummary';
-import { TextField } from '@/components/ui/TextField';
-import { useOpenSession } from '@/hooks/useOpenSession';
-import { useActivePlayers } from '@/hooks/usePlayers';
-import { useScreenShape } from '@/hooks/useScreenShape';
+import { ZoneChangeNotice } from '@/components/setup/ZoneChangeNotice';
+import { useBout } from '@/hooks/useBout';
+import { useClassInView } from '@/hooks/useClasses';
+import { useLineup } from '@/hooks/useLineup';
 import { useServices } from '@/hooks/useServices';
 import { useSetupDraft } from '@/hooks/useSetupDraft';
 import { useWords } from '@/hooks/useWords';
-import { useZoneConfig } from '@/hooks/useZoneConfig';
-import { MAX_NAME_LENGTH, nameFault } from '@/rules/players';
+import { joinDetails } from '@/i18n/formats';
+import { conditionsFor } from '@/rules/classes';
+import { scoredSides } from '@/rules/lineup';
 import { asScorer, type ScorerType } from '@/rules/scorers';
-import { tidy } from '@/rules/text';
 
 function Setup({
   scorer,
   route,
   navigation,
 }: StackScreen<'Setup'> & { scorer: ScorerType }): ReactElement {
-  const { t } = useWords();
+  const { t, say } = useWords();
   const { live } = useServices();
-  const { wide } = useScreenShape();
-  const draft = useSetupDraft(scorer);
-  const config = useZoneConfig(scorer);
-  const anotherIsOpen = useOpenSession(() => true);
-  const [playerId, setPlayerId] = useState(route.params.playerId);
-  const player = useActivePlayers().find(({ id }) => id === playerId);
-  const [opponent, setOpponent] = useState('');
-  const body = useRef<ScrollView>(null);
-  const conditions = { ...draft.setup, scorerType: scorer, configSnapshot: config };
-  const opponentTooLong = nameFault(opponent) === 'tooLong';
+  const { className } = useClassInView();
+  const anotherIsOpen = useBout(() => true);
+  const choice = useLineup(scorer, route.params.playerId);
+  const { bothScored } = choice.rotation;
+  const playerCount = bothScored ? 2 : 1;
+  const { drill, temporary, change } = useSetupDraft(className, scorer, playerCount);
+  const conditions = conditionsFor(drill, playerCount);
+  const sides = choice.lineup ? scoredSides(choice.lineup, bothScored) : [];
 
-  function start(id: string): void {
-    live.start({ ...conditions, playerId: id, opponentLabel: tidy(opponent) || undefined });
-    if (navigation.isFocused()) navigation.replace('OpenSession');
+  function start(): void {
+    live.start(conditions, sides);
+    navigation.replace('OpenSession');
   }
 
   const who = (
-    <Section title={t('setup.player')}>
-      <SetupPlayers
-        scorer={scorer}
-        wantedClass={draft.className}
-        onClassChange={draft.changeClass}
-        chosenId={playerId}
-        onChoose={setPlayerId}
-      />
-      <Later>
-        <TextField
-          autoCapitalize="words"
-          label={t('setup.opponent')}
-          value={opponent}
-          error={opponentTooLong ? t('fault.tooLong', { max: MAX_NAME_LENGTH }) : undefined}
-          onChangeText={setOpponent}
-          testID="opponent"
-        />
-      </Later>
-    </Section>
+    <>
+      <PlayerCountChoice onChange={choice.clear} />
+      <SetupPlayers choice={choice} />
+    </>
   );
   const how = (
-    <Later>
-      <ScoringOptions scorer={scorer} setup={draft.setup} onChange={draft.change} />
-      {draft.temporary && <TemporarySetupNotice onKeep={draft.keep} />}
-      <ZoneSummary
-        config={config}
-        mode={draft.setup.mode}
-        onEdit={() => navigation.navigate('Zones', { scorer })}
+    <>
+      <DrillSettings
+        className={className}
+        drill={drill}
+        playerCount={playerCount}
+        onChange={change}
+        onEditZones={() => navigation.navigate('Zones', { scorer })}
       />
-    </Later>
+      {temporary && <TemporarySetupNotice />}
+    </>
   );
   const footer = anotherIsOpen ? (
     <View className="flex-1">
       <OpenSessionNotice onOpen={() => navigation.replace('OpenSession')} />
     </View>
   ) : (
-    <StartBar
-      conditions={conditions}
-      player={player}
-      opponentTooLong={opponentTooLong}
-      onShowConditions={wide ? undefined : () => body.current?.scrollToEnd()}
-      onStart={start}
-    />
+    <StartButton sides={sides} playerCount={playerCount} onPress={start} />
   );
 
   return (
     <Screen
       title={t(`scorer.${scorer}.name`)}
-      subtitle={t('setup.subtitle')}
+      subtitle={joinDetails(t(`scorer.${scorer}.aim`), say.length(conditions.limit))}
       onBack={navigation.goBack}
+      action={<ClassPicker onChange={choice.clear} />}
       footer={footer}
     >
-      <View className="w-full max-w-page flex-1 flex-row self-center">
-        <ScrollBody ref={body}>
-          {who}
-          {!wide && how}
-        </ScrollBody>
-        {wide && <ScrollBody>{how}</ScrollBody>}
-      </View>
+      <ScrollBody>
+        <DateNotice />
+        <ZoneChangeNotice className={className} config={drill.zones} />
+        <Columns first={who} second={how} />
+      </ScrollBody>
     </Screen>
   );
 }

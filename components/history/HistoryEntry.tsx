@@ -1,48 +1,41 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { dotted } from '@/components/shared/dotted';
-import { Text } from '@/components/ui/Text';
-import { usePlayer } from '@/hooks/usePlayers';
+import { RowGroupSlice } from '@/components/shared/RowGroup';
+import { Overline } from '@/components/ui/Text';
 import { useWords } from '@/hooks/useWords';
 import type { Session } from '@/rules/session';
 
-import { ResultRow } from './ResultRow';
+import { SessionRow } from './SessionRow';
 
 interface HistoryEntryProps {
   session: Session;
   above?: Session;
+  below?: Session;
   onOpen: (id: string) => void;
 }
 
-/** Each row sees for itself whether it opens a day, so ten years need no grouping pass. */
+/** A session in its day's card, under the day's name if it comes first. */
 export const HistoryEntry = memo(function HistoryEntry({
   session,
   above,
+  below,
   onOpen,
 }: HistoryEntryProps): ReactElement {
-  const { t, format, say } = useWords();
-  const player = usePlayer(session.playerId);
-  const opensDay = !above || !isSameDay(above.startedAt, session.startedAt);
+  const { say } = useWords();
+  const isOtherDay = (other?: Session): boolean =>
+    !other || !isSameDay(other.startedAt, session.startedAt);
+  const first = isOtherDay(above);
   return (
-    <View className="gap-2 pb-2">
-      {opensDay && (
-        <Text role="heading" aria-level={2} variant="strong" className="pt-2">
+    <>
+      {first && (
+        <Overline role="heading" aria-level={2} className="pb-2 pt-4">
           {say.day(session.startedAt)}
-        </Text>
+        </Overline>
       )}
-      <ResultRow
-        session={session}
-        title={say.player(player)}
-        subtitle={dotted(
-          format.time(session.startedAt),
-          t(`scorer.${session.scorerType}.name`),
-          say.duration(session),
-        )}
-        onOpen={onOpen}
-        testID="session-row"
-      />
-    </View>
+      <RowGroupSlice first={first} last={isOtherDay(below)}>
+        <SessionRow session={session} onOpen={onOpen} testID="session-row" />
+      </RowGroupSlice>
+    </>
   );
 });

@@ -1,49 +1,36 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-import { Grid } from '@/components/layout/Grid';
+import { SessionRow } from '@/components/history/SessionRow';
 import { Section } from '@/components/layout/Section';
-import { CardRow } from '@/components/shared/CardRow';
-import { dotted } from '@/components/shared/dotted';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Hint } from '@/components/ui/Text';
-import { usePlayer } from '@/hooks/usePlayers';
-import { useScreenShape } from '@/hooks/useScreenShape';
+import { RowGroup } from '@/components/shared/RowGroup';
 import { useSessions } from '@/hooks/useSessions';
 import { useWords } from '@/hooks/useWords';
-import type { Session } from '@/rules/session';
+import { dayOf, startedOn } from '@/rules/days';
 
-function LatestRow({ session, onPress }: { session: Session; onPress: () => void }): ReactElement {
-  const { t, say } = useWords();
-  const player = usePlayer(session.playerId);
-  return (
-    <CardRow
-      title={say.player(player)}
-      subtitle={dotted(t(`scorer.${session.scorerType}.name`), say.moment(session.startedAt))}
-      trailing={<Icon name="chevron-right" />}
-      onPress={onPress}
-      testID="latest-row"
-    />
-  );
+const MOST_SHOWN = 4;
+
+interface LatestSessionsProps {
+  onOpen: (id: string) => void;
+  onSeeAll: () => void;
 }
 
-/** Without results, since the whole class sees Home. */
-export function LatestSessions({ onOpen }: { onOpen: (id: string) => void }): ReactElement {
-  const { t } = useWords();
-  const { wide } = useScreenShape();
-  const latest = useSessions().slice(0, wide ? 6 : 3);
+/** The last few sessions of the latest day of play. */
+export function LatestSessions({ onOpen, onSeeAll }: LatestSessionsProps): ReactNode {
+  const { t, say } = useWords();
+  const recent = useSessions().slice(-MOST_SHOWN).reverse();
+  const lastPlayed = recent[0]?.startedAt;
   return (
-    <Section title={t('home.latest')}>
-      {latest.length === 0 && (
-        <Card>
-          <Hint>{t('home.noSessions')}</Hint>
-        </Card>
-      )}
-      <Grid columns={wide ? 2 : 1}>
-        {latest.map((session) => (
-          <LatestRow key={session.id} session={session} onPress={() => onOpen(session.id)} />
-        ))}
-      </Grid>
-    </Section>
+    lastPlayed && (
+      <Section
+        title={say.day(lastPlayed)}
+        link={{ label: t('action.seeAll'), onPress: onSeeAll, testID: 'see-all' }}
+      >
+        <RowGroup>
+          {startedOn(dayOf(lastPlayed), recent).map((session) => (
+            <SessionRow key={session.id} session={session} onOpen={onOpen} testID="latest-row" />
+          ))}
+        </RowGroup>
+      </Section>
+    )
   );
 }

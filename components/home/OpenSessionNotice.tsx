@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/shared/Notice';
 import { Button } from '@/components/ui/Button';
-import { useOpenSession } from '@/hooks/useOpenSession';
+import { useBout } from '@/hooks/useBout';
 import { usePlayer } from '@/hooks/usePlayers';
 import { useWords } from '@/hooks/useWords';
 
 export function OpenSessionNotice({ onOpen }: { onOpen: () => void }): ReactNode {
   const { t, say } = useWords();
-  const stage = useOpenSession(({ state }) => (state === 'finished' ? 'unsaved' : 'paused'));
-  const player = usePlayer(useOpenSession(({ playerId }) => playerId));
+  const stage = useBout(({ state }) => (state === 'finished' ? 'unsaved' : 'paused'));
+  const player = usePlayer(useBout(({ sides }) => sides[0]?.playerId));
   return (
     stage && (
       <Notice
-        tone="warning"
+        tone="clay"
         icon="pause-circle-outline"
         message={t(`openSession.${stage}`, { name: say.player(player) })}
       >

@@ -1,109 +1,105 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Grid } from '@/components/layout/Grid';
-import { dotted } from '@/components/shared/dotted';
 import { ShowMore } from '@/components/shared/ShowMore';
+import { Avatar } from '@/components/ui/Avatar';
+import { cardStyle } from '@/components/ui/Card';
 import { Checkable } from '@/components/ui/Checkable';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { useRoster } from '@/hooks/useRoster';
+import { Hint, Strong } from '@/components/ui/Text';
+import { longestWordWidth } from '@/components/ui/text-width';
+import { useTextScale } from '@/components/ui/TextScale';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useWords } from '@/hooks/useWords';
+import { joinDetails } from '@/i18n/formats';
+import { classOf } from '@/rules/class-names';
 import type { Player } from '@/rules/players';
+import { TABLE_SIZE } from '@/rules/rotation';
 
-import { ClassChips } from './ClassChips';
-
-interface TileProps {
-  player: Player;
-  withClass: boolean;
-  chosen: boolean;
-  ticked?: boolean;
-  onChoose: (id: string) => void;
-}
-
-const Tile = memo(function Tile({
-  player,
-  withClass,
-  chosen,
-  ticked,
-  onChoose,
-}: TileProps): ReactElement {
-  const { t, say } = useWords();
-  const name = dotted(say.player(player), withClass && player.className);
-  const ground = chosen
-    ? 'border-primary-600 bg-primary-100'
-    : 'border-outline-100 bg-background-0';
-  return (
-    <Checkable
-      role="radio"
-      checked={chosen}
-      aria-label={ticked ? `${name}, ${t('setup.playedToday')}` : undefined}
-      onPress={() => onChoose(player.id)}
-      testID="player-tile"
-      className={`min-h-12 grow flex-row items-center justify-center gap-0.5 rounded-xl border p-1 active:bg-primary-50 ${ground}`}
-    >
-      <Text variant="label" tone={chosen ? 'primary' : 'plain'} className="shrink text-center">
-        {name}
-      </Text>
-      {ticked && <Icon name="check" tone="primary" size={16} />}
-    </Checkable>
-  );
-});
+const LARGEST_CLASS = 40;
+/** The avatar, the gaps and the padding. */
+const WIDTH_AROUND_NAME = 68;
 
 interface PlayerTilesProps {
   players: readonly Player[];
-  wantedClass: string | undefined;
-  onClassChange: (className: string | undefined) => void;
-  chosenId?: string;
-  tickedIds?: ReadonlySet<string>;
-  /** How many tiles to draw for now. */
-  atMost?: number;
-  onChoose: (id: string) => void;
+  chosenIds: readonly (string | undefined)[];
+  /** More than one can be chosen. */
+  several?: boolean;
+  captionOf?: (player: Player) => string | undefined;
+  onPress: (player: Player) => void;
+  tileTestID?: string;
 }
 
-/** The class first, then a tile for each of its players. */
+/** Pupils to choose from. A tile whose name would break takes more of its row. */
 export function PlayerTiles({
   players,
-  wantedClass,
-  onClassChange,
-  chosenId,
-  tickedIds,
-  atMost,
-  onChoose,
+  chosenIds,
+  several,
+  captionOf,
+  onPress,
+  tileTestID = 'player-tile',
 }: PlayerTilesProps): ReactElement {
-  const { t } = useWords();
-  const { narrow, short, landscape } = useScreenShape();
-  const columns = landscape && !short ? 4 : 3;
-  const { classes, className, members } = useRoster(players, wantedClass);
-  return (
-    <>
-      {classes.length > 0 && (
-        <ClassChips
-          classes={classes}
-          chosen={className}
-          onChoose={onClassChange}
-          otherwise={t('players.allClasses')}
-        />
-      )}
-      <ShowMore key={className} items={members} step={className || members.length <= 40 ? 40 : 18}>
-        {(shown) => (
-          <View role="radiogroup" aria-label={t('setup.player')}>
-            <Grid columns={narrow ? 2 : columns}>
-              {shown.slice(0, atMost).map((player) => (
-                <Tile
-                  key={player.id}
-                  player={player}
-                  withClass={!className && classes.length > 1}
-                  chosen={player.id === chosenId}
-                  ticked={tickedIds?.has(player.id)}
-                  onChoose={onChoose}
-                />
-              ))}
-            </Grid>
+  const { t, say } = useWords();
+  const { tablet } = useScreenShape();
+  const scale = useTextScale();
+  const mixesClasses = new Set(players.map(classOf)).size > 1;
+  const share = tablet && players.length > TABLE_SIZE.max ? 'min-w-[33.3%]' : 'min-w-[50%]';
+
+  function tile(player: Player): ReactElement {
+    const name = say.player(player);
+    const caption = joinDetails(mixesClasses && player.className, captionOf?.(player));
+    const chosen = chosenIds.includes(player.id);
+    const className =
+      'min-h-14 grow flex-row items-center gap-1.5 py-1 pl-2 pr-1 active:opacity-60';
+    return (
+      <View
+        key={player.id}
+        className={`max-w-full p-1 ${share}`}
+        style={{
+          width:
+            Math.max(longestWordWidth(name, 'small'), longestWordWidth(caption, 'caption')) *
+              scale +
+            WIDTH_AROUND_NAME,
+        }}
+      >
+        <Checkable
+          role={several ? 'checkbox' : 'radio'}
+          checked={chosen}
+          onPress={() => onPress(player)}
+          testID={tileTestID}
+          className={cardStyle({ chosen, className })}
+        >
+          {chosen ? (
+            <Icon name="check-circle" tone="primary" size={36} />
+          ) : (
+            <Avatar name={player.name} />
+          )}
+          <View className="flex-1">
+            <Strong size="small" className="text-left">
+              {name}
+            </Strong>
+            {!!caption && (
+              <Hint size="caption" tone={chosen ? 'primary' : 'muted'}>
+                {caption}
+              </Hint>
+            )}
           </View>
-        )}
-      </ShowMore>
-    </>
+        </Checkable>
+      </View>
+    );
+  }
+
+  return (
+    <ShowMore items={players} step={LARGEST_CLASS}>
+      {(shown) => (
+        <View
+          role={several ? 'group' : 'radiogroup'}
+          aria-label={t('tab.Players')}
+          className="-m-1 flex-row flex-wrap"
+        >
+          {shown.map(tile)}
+        </View>
+      )}
+    </ShowMore>
   );
 }

@@ -1,58 +1,79 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Later } from '@/components/layout/Later';
-import { PlayerForm } from '@/components/players/PlayerForm';
+import { Section } from '@/components/layout/Section';
 import { PlayerTiles } from '@/components/players/PlayerTiles';
-import { Button } from '@/components/ui/Button';
-import { usePlayedToday } from '@/hooks/usePlayedToday';
+import { useClassInView, usePupilsOf } from '@/hooks/useClasses';
+import type { LineupChoice } from '@/hooks/useLineup';
 import { useActivePlayers } from '@/hooks/usePlayers';
 import { useWords } from '@/hooks/useWords';
-import type { Player } from '@/rules/players';
-import type { ScorerType } from '@/rules/scorers';
+import { joinDetails } from '@/i18n/formats';
+import { opponentIdOf } from '@/rules/lineup';
+import { playersOnOffer, type Player } from '@/rules/players';
+import { TABLE_SIZE, turnsTaken } from '@/rules/rotation';
 
-const FIRST_TILES = 18;
+import { LineupRows } from './LineupRows';
+import { TableSheet } from './TableSheet';
 
-interface SetupPlayersProps {
-  scorer: ScorerType;
-  wantedClass: string | undefined;
-  onClassChange: (className: string | undefined) => void;
-  chosenId?: string;
-  onChoose: (id: string) => void;
-}
-
-export function SetupPlayers({ scorer, ...tiles }: SetupPlayersProps): ReactElement {
+/** The pupils of the table, or of the whole class, each with their role in the next bout. */
+export function SetupPlayers({ choice }: { choice: LineupChoice }): ReactElement {
   const { t } = useWords();
   const players = useActivePlayers();
-  const playedToday = usePlayedToday(scorer);
-  const [adding, setAdding] = useState(false);
-  // The lower tiles follow while the screen slides in.
-  const atMost = useDeferredValue(Infinity, FIRST_TILES);
+  const { className } = useClassInView();
+  const pupils = usePupilsOf(className);
+  const [choosingTable, setChoosingTable] = useState(false);
+  const {
+    lineup,
+    rotation: { table, turns, bothScored },
+  } = choice;
+  const hasTable = table.length > 0;
+  const pair = [lineup?.playerId, lineup && opponentIdOf(lineup)];
 
-  function chooseNewcomer({ id, className }: Player): void {
-    tiles.onClassChange(className);
-    tiles.onChoose(id);
+  const withVisitors = [...new Set([...table, ...pair])];
+  const shown = hasTable
+    ? withVisitors.flatMap((id) => players.find((player) => player.id === id) ?? [])
+    : playersOnOffer(players, className);
+
+  function roleOf(id: string): string | undefined {
+    if (id === lineup?.observerId) return t('setup.role.observer');
+    if (!pair.includes(id)) return undefined;
+    return t(id === pair[0] || bothScored ? 'setup.role.player' : 'setup.role.opponent');
   }
 
+  function captionOf({ id }: Player): string {
+    const count = turnsTaken(turns, id);
+    return joinDetails(roleOf(id), count > 0 && t('setup.turnsToday', { count }));
+  }
+
+  const untabledTitle = t(bothScored ? 'setup.twoPlayers' : 'setup.player');
+  const tableLink = {
+    label: t(hasTable ? 'action.change' : 'setup.table.title'),
+    onPress: () => setChoosingTable(true),
+    testID: 'my-table',
+  };
+
   return (
-    <>
-      {players.length > 0 && (
-        <PlayerTiles players={players} tickedIds={playedToday} atMost={atMost} {...tiles} />
-      )}
-      <Later>
-        <Button
-          icon="add"
-          label={t('players.add')}
-          onPress={() => setAdding(true)}
-          testID="add-player"
-        />
-      </Later>
-      {adding && (
-        <PlayerForm
-          suggestedClass={tiles.wantedClass}
-          onAdded={chooseNewcomer}
-          onClose={() => setAdding(false)}
+    <Section
+      title={hasTable ? t('setup.table.title') : untabledTitle}
+      link={pupils.length >= TABLE_SIZE.min ? tableLink : undefined}
+    >
+      {shown.length > 0 && (
+        <PlayerTiles
+          players={shown}
+          several={bothScored}
+          chosenIds={pair.slice(0, bothScored ? 2 : 1)}
+          captionOf={captionOf}
+          onPress={({ id }) => choice.pickPupil(id)}
         />
       )}
-    </>
+      <LineupRows choice={choice} />
+      {choosingTable && (
+        <TableSheet
+          className={className}
+          table={table}
+          onSaved={choice.clear}
+          onClose={() => setChoosingTable(false)}
+        />
+      )}
+    </Section>
   );
 }

@@ -1,35 +1,23 @@
 import { useState, type ReactElement } from 'react';
 
-import { GuardedDialog } from '@/components/pin/Guarded';
-import { Confirmation } from '@/components/shared/Confirmation';
+import { PinDialog } from '@/components/pin/Guarded';
 import { Notice } from '@/components/shared/Notice';
 import { Button } from '@/components/ui/Button';
 import { useWords } from '@/hooks/useWords';
 
-export function TemporarySetupNotice({ onKeep }: { onKeep: () => void }): ReactElement {
+/** Shown while a change lacks the PIN. Entering it keeps the change, and the notice goes. */
+export function TemporarySetupNotice(): ReactElement {
   const { t } = useWords();
   const [asking, setAsking] = useState(false);
-  const close = (): void => setAsking(false);
   return (
-    <Notice message={t('setup.temporary.notice')}>
+    <Notice message={t('setup.temporary')}>
       <Button
         icon="lock-outline"
-        label={t('setup.temporary.keep')}
+        label={t('setup.keep')}
         onPress={() => setAsking(true)}
         testID="keep-setup"
       />
-      {asking && (
-        <GuardedDialog onCancel={close}>
-          <Confirmation
-            harmless
-            title={t('setup.temporary.title')}
-            message={t('setup.temporary.message')}
-            actionLabel={t('setup.temporary.keep')}
-            onConfirm={onKeep}
-            onClose={close}
-          />
-        </GuardedDialog>
-      )}
+      {asking && <PinDialog onCancel={() => setAsking(false)} />}
     </Notice>
   );
 }
