@@ -1,41 +1,51 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { StackScreen } from '@/app/routes';
 import { Columns } from '@/components/layout/Columns';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+import { ListPreview } from '@/components/paste/ListPreview';
 import { GuardedScreen } from '@/components/pin/Guarded';
-import { ListPreview } from '@/components/players/ListPreview';
+import { ClassField } from '@/components/players/ClassField';
 import { Notice } from '@/components/shared/Notice';
 import { UnsavedQuestion } from '@/components/shared/UnsavedQuestion';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { useBusyAction } from '@/hooks/useBusyAction';
+import { useToast } from '@/components/ui/Toast';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { usePastedList } from '@/hooks/usePastedList';
 import { useAllPlayers } from '@/hooks/usePlayers';
 import { useServices } from '@/hooks/useServices';
-import { useSetting } from '@/hooks/useSetting';
 import { useWords } from '@/hooks/useWords';
-import { MAX_LIST_LINES, previewClassList } from '@/rules/class-list/preview';
-import { classFault, MAX_CLASS_LENGTH, MAX_PLAYERS } from '@/rules/players';
+import { MAX_LINE_LENGTH, MAX_LIST_LINES } from '@/rules/class-list/read';
+import { classesAmong } from '@/rules/class-names';
+import { fitOnDevice, MAX_CLASSES, MAX_PLAYERS } from '@/rules/players';
+
+const LIMITS = { maxLines: MAX_LIST_LINES, maxLength: MAX_LINE_LENGTH };
 
 export function PasteClassScreen({ navigation }: StackScreen<'PasteClass'>): ReactElement {
   const { t } = useWords();
   const { players } = useServices();
-  const known = useAllPlayers();
-  const [pinHint, setPinHint] = useSetting('pinHint');
-  const [text, setText] = useState('');
-  const [className, setClassName] = useState('');
-  const [, run] = useBusyAction();
-  const preview = useMemo(() => previewClassList(text, className, known), [text, className, known]);
-  const lines = preview.refused ? [] : preview.lines;
-  const newcomers = lines.filter(({ status }) => status === 'new');
-  const fits = players.hasRoomFor(newcomers.length);
-  const noRoom = fits ? undefined : t('fault.noRoom', { max: MAX_PLAYERS });
-  const guard = useLeaveGuard(newcomers.length > 0);
+  const toast = useToast();
+  const list = usePastedList();
+  const { refusal, preview } = list;
+  const ticked = preview.rows.filter((row) => row.ticked);
+  const count = ticked.length;
+  const fits = fitOnDevice([...useAllPlayers(), ...ticked.filter(({ known }) => !known)]);
+  const noRoom = fits
+    ? undefined
+    : t('fault.noRoom', { players: MAX_PLAYERS, classes: MAX_CLASSES });
+  const guard = useLeaveGuard(count > 0);
+
+  function addLabel(): string {
+    const [name, ...otherClasses] = classesAmong(ticked);
+    if (count === 0) return t('paste.nobody');
+    if (otherClasses.length > 0) return t('paste.add', { count });
+    return name ? t('paste.addTo', { count, name }) : t('paste.addWithoutClass', { count });
+  }
 
   function add(): void {
-    players.add(newcomers);
-    if (pinHint === 'notYet') setPinHint('due');
+    players.add(ticked);
+    toast({ message: t('paste.added', { count }) });
     guard.leave();
   }
 
@@ -47,17 +57,15 @@ export function PasteClassScreen({ navigation }: StackScreen<'PasteClass'>): Rea
         autoCapitalize="none"
         label={t('paste.list')}
         placeholder={t('paste.placeholder')}
-        value={text}
-        error={preview.refused ? t('paste.tooLong', { max: MAX_LIST_LINES }) : noRoom}
-        onChangeText={setText}
+        value={list.text}
+        error={refusal ? t(`paste.refused.${refusal.refused}`, { ...refusal, ...LIMITS }) : noRoom}
+        onChangeText={list.setText}
         testID="paste-text"
       />
-      <TextField
-        autoCapitalize="characters"
-        label={t('paste.class')}
-        value={className}
-        error={classFault(className) && t('fault.tooLong', { max: MAX_CLASS_LENGTH })}
-        onChangeText={setClassName}
+      <ClassField
+        label={t('players.class')}
+        value={list.typedClass}
+        onChangeText={list.setTypedClass}
         testID="paste-class"
       />
     </>
@@ -72,11 +80,9 @@ export function PasteClassScreen({ navigation }: StackScreen<'PasteClass'>): Rea
         footer={
           <Button
             variant="solid"
-            label={
-              newcomers.length > 0 ? t('paste.add', { count: newcomers.length }) : t('paste.nobody')
-            }
-            disabled={newcomers.length === 0 || !fits}
-            onPress={() => run(add)}
+            label={addLabel()}
+            disabled={count === 0 || !fits}
+            onPress={add}
             testID="paste-add"
             className="grow"
           />
@@ -86,8 +92,8 @@ export function PasteClassScreen({ navigation }: StackScreen<'PasteClass'>): Rea
           <Columns
             first={fields}
             second={
-              lines.length > 0 ? (
-                <ListPreview lines={lines} />
+              list.columns.length > 0 ? (
+                <ListPreview list={list} />
               ) : (
                 <Notice message={t('paste.help')} />
               )
