@@ -4,42 +4,48 @@ import Svg from 'react-native-svg';
 
 import { Hint } from '@/components/ui/Text';
 import { useWords } from '@/hooks/useWords';
-import type { ProgressPoint } from '@/rules/progress';
-import { endedEarly } from '@/rules/session';
 
 import { SessionDot, SettingsRule } from './ChartMarks';
+import type { ChartData } from './ProgressChart';
 
-function Key({ meaning, children }: { meaning: string; children: ReactNode }): ReactElement {
+const DOT = { x: 7, y: 7, radius: 4 };
+
+function Entry({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5">
-      <Svg aria-hidden width={14} height={18}>
+      <Svg aria-hidden width={14} height={14}>
         {children}
       </Svg>
-      <Hint className="flex-1">{meaning}</Hint>
+      <Hint size="caption" className="flex-1">
+        {label}
+      </Hint>
     </View>
   );
 }
 
 /** Explains only the marks that the chart shows. */
-export function ChartLegend({ points }: { points: readonly ProgressPoint[] }): ReactElement {
+export function ChartLegend({ points, leftOut }: ChartData): ReactElement {
   const { t } = useWords();
+  const reasons = [...new Set(leftOut.values())].map((reason) => t(`progress.exclusion.${reason}`));
   return (
-    <View>
-      {points.some(({ comparable }) => !comparable) && (
-        <Key meaning={t('progress.legend.hollow')}>
-          <SessionDot x={7} y={9} radius={4.5} hollow />
-        </Key>
+    <>
+      {points.some(({ onLine }) => !onLine) && (
+        <Entry label={t('progress.legend.hollow')}>
+          <SessionDot {...DOT} hollow />
+        </Entry>
       )}
-      {points.some(({ session }) => endedEarly(session)) && (
-        <Key meaning={t('progress.legend.endedEarly')}>
-          <SessionDot x={7} y={9} radius={4} square />
-        </Key>
+      {leftOut.size > 0 && (
+        <Entry
+          label={t('progress.legend.leftOut', { count: leftOut.size, reasons: reasons.join(', ') })}
+        >
+          <SessionDot {...DOT} square />
+        </Entry>
       )}
       {points.some(({ settingsChanged }) => settingsChanged) && (
-        <Key meaning={t('progress.legend.settingsChanged')}>
-          <SettingsRule x={7} from={0} to={18} />
-        </Key>
+        <Entry label={t('progress.legend.settingsChanged')}>
+          <SettingsRule x={7} from={0} to={14} />
+        </Entry>
       )}
-    </View>
+    </>
   );
 }

@@ -14,7 +14,7 @@ interface SessionDotProps extends Point {
 }
 
 export function SessionDot({ x, y, radius, hollow, square }: SessionDotProps): ReactElement {
-  const color = square ? colors.warning[800] : colors.primary[600];
+  const color = square ? colors.clay.ink : colors.primary.DEFAULT;
   return (
     <Rect
       x={x - radius}
@@ -22,26 +22,24 @@ export function SessionDot({ x, y, radius, hollow, square }: SessionDotProps): R
       width={2 * radius}
       height={2 * radius}
       rx={square ? 0 : radius}
-      fill={hollow ? colors.background[0] : color}
+      fill={hollow ? colors.card : color}
       stroke={color}
       strokeWidth={radius * 0.4}
     />
   );
 }
 
-export function SettingsRule({
-  x,
-  from,
-  to,
-}: {
+interface SettingsRuleProps {
   x: number;
   from: number;
   to: number;
-}): ReactElement {
+}
+
+export function SettingsRule({ x, from, to }: SettingsRuleProps): ReactElement {
   return (
     <Path
       d={`M${x} ${from}V${to}`}
-      stroke={colors.warning[800]}
+      stroke={colors.clay.ink}
       strokeWidth={1.5}
       strokeDasharray="4 3"
     />
@@ -54,7 +52,7 @@ export function TrendLine({ through }: { through: readonly Point[] }): ReactElem
     <Path
       d={path}
       fill="none"
-      stroke={colors.primary[600]}
+      stroke={colors.primary.DEFAULT}
       strokeWidth={2}
       strokeLinejoin="round"
       strokeLinecap="round"
@@ -62,20 +60,27 @@ export function TrendLine({ through }: { through: readonly Point[] }): ReactElem
   );
 }
 
+interface ChartLabelProps extends Point {
+  anchor?: 'middle' | 'end';
+  strong?: boolean;
+  children: string;
+}
+
 export function ChartLabel({
   x,
   y,
   anchor = 'middle',
+  strong,
   children,
-}: Point & { anchor?: 'middle' | 'end'; children: string }): ReactElement {
+}: ChartLabelProps): ReactElement {
   return (
     <Text
       x={x}
       y={y}
       textAnchor={anchor}
-      fontFamily={fonts.regular}
+      fontFamily={strong ? fonts.strong : fonts.regular}
       fontSize={12}
-      fill={colors.typography[700]}
+      fill={strong ? colors.ink : colors.muted}
     >
       {children}
     </Text>

@@ -1,36 +1,29 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TextRoom } from '@/components/layout/TextRoom';
 import { Figure } from '@/components/shared/Figure';
-import { Card } from '@/components/ui/Card';
-import { Hint } from '@/components/ui/Text';
+import { cardStyle } from '@/components/ui/Card';
 import { useWords } from '@/hooks/useWords';
-import type { Metric } from '@/rules/comparison';
-import { TREND_FIGURES, type Trend } from '@/rules/progress';
+import { TREND_FIGURES, type Trend } from '@/rules/claims';
+import type { Metric } from '@/rules/session';
 
-interface TrendFiguresProps {
-  trend?: Trend;
-  metric: Metric;
-  sessionCount: number;
-}
-
-export function TrendFigures({ trend, metric, sessionCount }: TrendFiguresProps): ReactElement {
+export function TrendFigures({ trend, metric }: { trend: Trend; metric: Metric }): ReactElement {
   const { t, say } = useWords();
-  const leftOut = sessionCount - (trend?.values.length ?? 0);
   return (
-    <Card className="gap-1">
-      <View className="flex-row flex-wrap gap-2">
-        {TREND_FIGURES.map((figure) => (
-          <View key={figure} className="grow">
-            <Figure
-              label={t(`progress.${figure}`)}
-              value={say.value(metric, trend?.[figure])}
-              testID={`trend-${figure}`}
-            />
-          </View>
-        ))}
-      </View>
-      {leftOut > 0 && <Hint>{t(`progress.leftOut.${metric}`, { count: leftOut })}</Hint>}
-    </Card>
+    <View className="flex-row flex-wrap gap-2">
+      {TREND_FIGURES.map((figure) => (
+        <TextRoom key={figure} atLeast={metric === 'ratio' ? 100 : 72}>
+          <Figure
+            label={t(`progress.${figure}`)}
+            size="heading"
+            testID={`trend-${figure}`}
+            className={cardStyle({ className: 'py-2 pl-3' })}
+          >
+            {say.value(metric, trend[figure]?.value)}
+          </Figure>
+        </TextRoom>
+      ))}
+    </View>
   );
 }

@@ -1,6 +1,6 @@
-import type { Metric } from '@/rules/comparison';
 import { clamp } from '@/rules/numbers';
 import type { ProgressPoint } from '@/rules/progress';
+import type { Metric } from '@/rules/session';
 
 export const CHART_HEIGHT = 210;
 export const PLOT = { left: 36, top: 22, bottom: CHART_HEIGHT - 26 };

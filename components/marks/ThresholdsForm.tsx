@@ -4,8 +4,10 @@ import { FormDialog } from '@/components/shared/FormDialog';
 import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useSetting } from '@/hooks/useSetting';
+import { useDrillsOf } from '@/hooks/useClasses';
+import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
+import { joinDetails } from '@/i18n/formats';
 import {
   asThresholds,
   LEVELS,
@@ -13,24 +15,25 @@ import {
   readThreshold,
   thresholdFault,
   type Thresholds,
-} from '@/rules/mastery';
-import type { ScorerType } from '@/rules/scorers';
+} from '@/rules/levels';
+import { SCORERS, type ScorerType } from '@/rules/scorers';
 
-export function ThresholdsForm({
-  scorer,
-  onClose,
-}: {
+interface ThresholdsFormProps {
+  className: string;
   scorer: ScorerType;
   onClose: () => void;
-}): ReactElement {
+}
+
+export function ThresholdsForm({ className, scorer, onClose }: ThresholdsFormProps): ReactElement {
   const { t, format } = useWords();
-  const [{ [scorer]: current, ...otherScorers }, setAll] = useSetting('thresholds');
+  const { classes } = useServices();
+  const current = useDrillsOf(className)(scorer).thresholds;
   const [typed, setTyped] = useState(current?.map(format.number) ?? ['', '', '']);
   const [submitted, setSubmitted] = useState(false);
   const values = typed.map(readThreshold);
 
-  function store(thresholds?: Thresholds): void {
-    setAll(thresholds ? { ...otherScorers, [scorer]: thresholds } : otherScorers);
+  function store(thresholds: Thresholds | null): void {
+    classes.saveThresholds(className, scorer, thresholds);
     onClose();
   }
 
@@ -42,20 +45,20 @@ export function ThresholdsForm({
 
   return (
     <FormDialog
-      title={`${t('mastery.title')} · ${t(`scorer.${scorer}.name`)}`}
+      title={joinDetails(t('levels.title'), t(`scorer.${scorer}.name`))}
       onCancel={onClose}
       action={{ label: t('action.save'), onPress: submit, testID: 'thresholds-save' }}
     >
-      <Hint>{t('mastery.explanation', { min: MIN_BALLS_FOR_LEVEL })}</Hint>
+      <Hint>{`${t(`marks.meaning.${SCORERS[scorer].hit}`)} ${t('levels.explanation', { min: MIN_BALLS_FOR_LEVEL })}`}</Hint>
       {LEVELS.slice(1).map((level, index) => {
         const fault = submitted ? thresholdFault(values, index) : undefined;
         return (
           <TextField
             key={level}
             inputMode="decimal"
-            label={t('mastery.from', { level: t(`mastery.level.${level}`) })}
+            label={t('levels.from', { level: t(`levels.name.${level}`) })}
             value={typed[index]}
-            error={fault && t(`mastery.fault.${fault}`)}
+            error={fault && t(`levels.fault.${fault}`)}
             onChangeText={(text) =>
               setTyped(typed.map((old, place) => (place === index ? text : old)))
             }
@@ -63,7 +66,9 @@ export function ThresholdsForm({
           />
         );
       })}
-      {current && <Button variant="caution" label={t('mastery.remove')} onPress={() => store()} />}
+      {current && (
+        <Button variant="caution" label={t('levels.remove')} onPress={() => store(null)} />
+      )}
     </FormDialog>
   );
 }
