@@ -39,6 +39,14 @@ export async function listenForBeeps(page: Page) {
 }
 
 export const storedValues = (page: Page) =>
-  page.evaluate((): Record<string, string> => ({ ...localStorage }));
+  page.evaluate(async () => {
+    const done = <T>(request: IDBRequest<T>) =>
+      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(indexedDB.open('rebond'));
+    const store = database.transaction('values').objectStore('values');
+    const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
+    database.close();
+    return Object.fromEntries<string>(keys.map((key, index) => [String(key), values[index]]));
+  });
 
 export const storedText = async (page: Page) => JSON.stringify(await storedValues(page));

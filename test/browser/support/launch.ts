@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { advance, end, start } from '@/rules/bout';
+import { conditionsFor } from '@/rules/classes';
+import { pupilOpponent, scoredSides } from '@/rules/lineup';
 import type { PlayerDraft } from '@/rules/players';
 import { pressKind, recordTap } from '@/rules/recording';
 import type { ImpactKind, ScorerType } from '@/rules/scorers';
-import { advance, end, start, type SessionPlan } from '@/rules/session';
 import { defaultSetup, type Setup } from '@/rules/setup';
 import { defaultConfig, type ZoneConfig } from '@/rules/zones';
 import { openServices, type Services } from '@/services/services';
@@ -24,12 +26,18 @@ const PUPILS = [
 ];
 
 /** Zoé's, on the rear scorer with its defaults, unless it says otherwise. */
-interface Bout extends Partial<Setup> {
+interface Bout extends Partial<Omit<Setup, 'balls'>> {
+  /** The length of a series, with the ratio mode and `ratioLimit: 'balls'`. */
+  series?: number;
   player?: string;
+  /** A pupil's name. */
+  opponent?: string;
   scorer?: ScorerType;
   zones?: Partial<ZoneConfig>;
   /** Taps on the table, and presses of a kind's button. */
   balls?: (Spot | ImpactKind)[];
+  /** With these, both players are scored. The opponent's session is s1b, s2b… */
+  opponentBalls?: (Spot | ImpactKind)[];
 }
 
 interface SavedBout extends Bout {
@@ -47,38 +55,47 @@ export interface School {
   prepare?: (services: Services) => unknown;
 }
 
-function planOf(services: Services, bout: Bout): SessionPlan {
-  const { player = 'Zoé', scorer = 'rear' } = bout;
-  const { mode, durationSec, layers } = { ...defaultSetup(scorer), ...bout };
-  return {
-    mode,
-    durationSec,
-    layers,
-    scorerType: scorer,
-    configSnapshot: { ...defaultConfig(scorer), ...bout.zones },
-    playerId: services.players.state.getState().find(({ name }) => name === player)!.id,
+function planOf({ players }: Services, bout: Bout) {
+  const { player = 'Zoé', opponent, scorer = 'rear', balls = [], opponentBalls } = bout;
+  const idOf = (wanted: string) => players.state.getState().find(({ name }) => name === wanted)!.id;
+  const lineup = {
+    playerId: idOf(player),
+    opponent: opponent ? pupilOpponent(idOf(opponent)) : undefined,
   };
+  const lineups = scoredSides(lineup, !!opponentBalls);
+  const drill = {
+    setup: { ...defaultSetup(scorer), ...bout, balls: bout.series ?? 10 },
+    zones: { ...defaultConfig(scorer), ...bout.zones },
+  };
+  const moves = [balls, opponentBalls ?? []].flatMap((own, hitter) =>
+    own.map((ball) => ({ ball, hitter })),
+  );
+  return { conditions: conditionsFor(drill, lineups.length), lineups, moves };
 }
 
-function save(services: Services, bout: SavedBout, place: number) {
-  const { balls = [], daysAgo = 0, endedAtSec = 1200 } = bout;
+function save(services: Services, planned: SavedBout, place: number) {
+  const { daysAgo = 0, endedAtSec = 1200 } = planned;
+  const { conditions, lineups, moves } = planOf(services, planned);
+  const id = `s${place + 1}`;
+  const sides = lineups.map((lineup, side) => ({ ...lineup, sessionId: side ? `${id}b` : id }));
   const startedAt = subMinutes(NOW, (daysAgo * 24 + 1) * 60 - place).toISOString();
-  let session = start({ ...planOf(services, bout), id: `s${place + 1}`, startedAt }, 0);
-  for (const ball of balls) {
-    session =
+  let bout = start({ ...conditions, id, sides, startedAt }, 0);
+  for (const { ball, hitter } of moves)
+    bout =
       typeof ball === 'string'
-        ? pressKind(session, ball)
-        : recordTap(session, { x: ball[0], y: ball[1] });
-  }
-  return services.sessions.writeNew(end(advance(session, endedAtSec * 1000)));
+        ? pressKind(bout, ball)
+        : recordTap(bout, { x: ball[0], y: ball[1] }, hitter);
+  const finished = end(advance(bout, endedAtSec * 1000));
+  return services.storage.queue.run(id, (writer) => services.sessions.add(writer, finished));
 }
 
 function leaveOpen(services: Services, bout: Bout) {
   const { live } = services;
-  live.start(planOf(services, bout));
-  for (const ball of bout.balls ?? []) {
-    if (typeof ball === 'string') live.press(ball);
-    else live.tap({ x: ball[0], y: ball[1] });
+  const { conditions, lineups, moves } = planOf(services, bout);
+  live.start(conditions, lineups);
+  for (const { ball, hitter } of moves) {
+    if (typeof ball === 'string') live.recorder().press(ball);
+    else live.recorder().tap({ x: ball[0], y: ball[1] }, hitter);
   }
   live.pause();
 }

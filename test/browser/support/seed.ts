@@ -14,10 +14,21 @@ export async function seed(
   const store = createMemoryStore(values);
   await fill(createStandInDevice({ store, secrets: store, languageCode }));
   await new Promise(setImmediate);
-  await page.context().addInitScript(
-    (entries) => {
-      if (!location.protocol.startsWith('http') || localStorage.length > 0) return;
-      for (const [key, value] of entries) localStorage.setItem(key, value);
+  await storeInBrowser(page, values);
+}
+
+/** Writes to the app's database from an empty page of the same origin. */
+export async function storeInBrowser(page: Page, values: Iterable<readonly [string, string]>) {
+  await page.goto('/empty');
+  await page.evaluate(
+    async (entries) => {
+      const opening = indexedDB.open('rebond');
+      opening.onupgradeneeded = () => opening.result.createObjectStore('values');
+      await new Promise((opened) => (opening.onsuccess = opened));
+      const writing = opening.result.transaction('values', 'readwrite');
+      for (const [key, value] of entries) writing.objectStore('values').put(value, key);
+      await new Promise((written) => (writing.oncomplete = written));
+      opening.result.close();
     },
     [...values],
   );

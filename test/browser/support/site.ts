@@ -13,6 +13,7 @@ const TYPES: Record<string, string> = {
 /** Serves a web build on loopback as a host would: any unknown path gives the app. */
 export async function serveBuild(folder: string) {
   const server = createServer((request, response) => {
+    if (request.url === '/empty') return response.setHeader('content-type', 'text/html').end();
     const asked = join(folder, new URL(request.url ?? '/', 'http://localhost').pathname);
     const file = statSync(asked, { throwIfNoEntry: false })?.isFile()
       ? asked
