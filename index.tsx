@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 
-import { Rebond } from '@/app/root';
+import { createApp } from '@/app/root';
 import { createDevice } from '@/device/device';
 import { createFeedbackSender } from '@/device/feedback-sender';
 
@@ -9,4 +9,4 @@ const device = {
   feedbackSender: createFeedbackSender(process.env.EXPO_PUBLIC_FEEDBACK_URL),
 };
 
-registerRootComponent(() => <Rebond device={device} />);
+registerRootComponent(createApp(device));

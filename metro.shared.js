@@ -2,13 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 const { join } = require('node:path');
 
-const eagerCompilation = require('./plugins/eager-compilation');
-
 /** The same bundler set-up for the production entry and for those in dev/. */
 exports.createMetroConfig = (projectRoot) => {
-  const config = getDefaultConfig(projectRoot, {
-    unstable_beforeAssetSerializationPlugins: [eagerCompilation],
-  });
+  const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
   // The address is compiled in, and Metro's cache would otherwise keep an earlier build's.
   config.cacheVersion = process.env.EXPO_PUBLIC_FEEDBACK_URL ?? 'no-feedback-address';

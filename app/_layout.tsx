@@ -13,14 +13,17 @@ import { colors } from '@/constants/colors';
 import { useServices } from '@/hooks/useServices';
 
 import { AppTabs } from './(tabs)/_layout';
+import { Errands } from './errands';
 import { FeedbackScreen } from './feedback';
+import { MarkColumnScreen } from './marks/column';
+import { MarkScreen } from './marks/mark';
 import { PasteClassScreen } from './players/paste';
+import { PupilScreen } from './players/pupil';
 import { linking, type StackRoutes } from './routes';
 import { CompareScreen } from './session/compare';
 import { OpenSessionScreen } from './session/open';
 import { SavedSessionScreen } from './session/saved';
 import { SetupScreen } from './session/setup';
-import { StackShield } from './shield';
 import { ZonesScreen } from './zones';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -29,7 +32,9 @@ const theme: Theme = {
   ...DefaultTheme,
   colors: {
     ...DefaultTheme.colors,
-    background: colors.background[50],
+    background: colors.page,
+    card: colors.card,
+    border: colors.line.subtle,
   },
 };
 
@@ -58,7 +63,7 @@ export function AppStack({ startAtHome }: { startAtHome: boolean }): ReactElemen
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        layout={({ state, children }) => <StackShield state={state}>{children}</StackShield>}
+        layout={({ state, children }) => <Errands state={state}>{children}</Errands>}
         screenLayout={({ route, children }) =>
           route.name === 'Tabs' ? children : <WithSessions>{children}</WithSessions>
         }
@@ -74,6 +79,9 @@ export function AppStack({ startAtHome }: { startAtHome: boolean }): ReactElemen
         />
         <Stack.Screen name="SavedSession" getComponent={() => SavedSessionScreen} />
         <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
+        <Stack.Screen name="MarkColumn" getComponent={() => MarkColumnScreen} />
+        <Stack.Screen name="Mark" getComponent={() => MarkScreen} />
+        <Stack.Screen name="Pupil" getComponent={() => PupilScreen} />
         <Stack.Screen name="PasteClass" getComponent={() => PasteClassScreen} />
         <Stack.Screen name="Feedback" getComponent={() => FeedbackScreen} />
       </Stack.Navigator>

@@ -10,7 +10,7 @@ export type TabRoutes = {
   Home: undefined;
   Players: undefined;
   History: undefined;
-  Progress: Partial<Record<'view' | 'playerId' | 'scorer' | 'group' | 'order', string>> | undefined;
+  Progress: Partial<Record<'view' | 'playerId' | 'scorer' | 'group', string>> | undefined;
   Settings: undefined;
 };
 
@@ -22,6 +22,9 @@ export type StackRoutes = {
   OpenSession: undefined;
   SavedSession: { id: string };
   Compare: { id: string; other?: string };
+  MarkColumn: { scorer: string; day?: string; target?: string };
+  Mark: { scorer: string; playerId: string; day?: string; target?: string };
+  Pupil: { playerId: string; scorer?: string; group?: string };
   PasteClass: undefined;
   Feedback: undefined;
 };
@@ -52,6 +55,9 @@ export const linking: LinkingOptions<StackRoutes> = {
       OpenSession: 'live',
       SavedSession: 'session/:id',
       Compare: 'compare/:id',
+      MarkColumn: 'marks/:scorer',
+      Mark: 'marks/:scorer/:playerId',
+      Pupil: 'pupil/:playerId',
       PasteClass: 'players/paste',
       Feedback: 'feedback',
     },

@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 
-import { Rebond } from '@/app/root';
+import { createApp } from '@/app/root';
 
 import { createDevDevice } from './device';
 
 const device = createDevDevice();
 
-registerRootComponent(() => <Rebond device={device} />);
+registerRootComponent(createApp(device));

@@ -1,13 +1,17 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
-import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import type { TabRoutes } from '@/app/routes';
-import { Scene } from '@/components/layout/Scene';
-import { TAB_NAMES, TabButton } from '@/components/layout/TabButton';
 import { WithSessions } from '@/components/shared/WithSessions';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { TextScale } from '@/components/ui/TextScale';
+import { useServices } from '@/hooks/useServices';
+import { useWords } from '@/hooks/useWords';
 
 import { HistoryTab } from './history';
 import { HomeTab } from './home';
@@ -15,58 +19,58 @@ import { PlayersTab } from './players';
 import { ProgressTab } from './progress';
 import { SettingsTab } from './settings';
 
+// Without it, a browser keeps the tabs that are out of view laid out and within reach of Tab.
+enableScreens();
+
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const PRELOADED = ['Players', 'History', 'Progress'];
-const PRELOAD_AFTER_MS = 500;
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'home',
+  Players: 'people',
+  History: 'history',
+  Progress: 'show-chart',
+  Settings: 'settings',
+};
 
-/** Lighter than the stock bar, which redraws every icon twice on each change of screen. */
-function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
-  const open = useCallback(
-    (name: string) => navigation.navigate(name, undefined, { merge: true }),
-    [navigation],
-  );
+/** The app's frame is already clear of the system bars. */
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
-  // These tabs are drawn while the user is still reading Home.
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      for (const { name, params } of navigation.getState().routes)
-        if (PRELOADED.includes(name)) navigation.preload(name, params);
-    }, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [navigation]);
-
-  return (
-    <View role="tablist" className="flex-row border-t border-outline-100 bg-background-0">
+function tabOptions(name: keyof TabRoutes, label: string): BottomTabNavigationOptions {
+  return {
+    headerShown: false,
+    tabBarButtonTestID: `tab-${name.toLowerCase()}`,
+    tabBarAccessibilityLabel: label,
+    tabBarLabelPosition: 'below-icon',
+    tabBarStyle: { height: 56 },
+    tabBarIcon: ({ focused }) => (
+      <Icon name={ICONS[name]} tone={focused ? 'primary' : 'muted'} size={24} />
+    ),
+    tabBarLabel: ({ focused }) => (
       <TextScale max={1}>
-        {TAB_NAMES.map((name, index) => (
-          <TabButton key={name} name={name} selected={index === state.index} onOpen={open} />
-        ))}
+        <Text
+          size="caption"
+          font={focused ? 'strong' : 'regular'}
+          tone={focused ? 'primary' : 'muted'}
+          className="-mx-1.5"
+        >
+          {label}
+        </Text>
       </TextScale>
-    </View>
-  );
-}
-
-interface TabSceneProps {
-  name: string;
-  children: ReactNode;
-}
-
-function TabScene({ name, children }: TabSceneProps): ReactElement {
-  const inView = useNavigationState(({ routes, index }) => routes[index]?.name === name);
-  return (
-    <Scene inView={inView}>
-      {name === 'Home' ? children : <WithSessions>{children}</WithSessions>}
-    </Scene>
-  );
+    ),
+  };
 }
 
 export function AppTabs(): ReactElement {
+  const { t } = useWords();
+  const { haptics } = useServices().device;
   return (
     <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
-      screenOptions={{ headerShown: false }}
+      safeAreaInsets={NO_INSETS}
+      screenOptions={({ route }) => tabOptions(route.name, t(`tab.${route.name}`))}
+      screenListeners={{ tabPress: haptics.tab }}
+      screenLayout={({ route, children }) =>
+        route.name === 'Home' ? children : <WithSessions>{children}</WithSessions>
+      }
     >
       <Tabs.Screen name="Home" getComponent={() => HomeTab} />
       <Tabs.Screen name="Players" getComponent={() => PlayersTab} />

@@ -4,10 +4,11 @@ import { Columns } from '@/components/layout/Columns';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ChoosePin } from '@/components/pin/ChoosePin';
 import { GuardedScreen } from '@/components/pin/Guarded';
+import { DeletedPlayers } from '@/components/players/DeletedPlayers';
 import { About } from '@/components/settings/About';
+import { ClassesSection } from '@/components/settings/ClassesSection';
 import { PinSection } from '@/components/settings/PinSection';
 import { Preferences } from '@/components/settings/Preferences';
-import { SchoolYearSection } from '@/components/settings/SchoolYearSection';
 import { useWords } from '@/hooks/useWords';
 
 export function SettingsTab(): ReactElement {
@@ -26,7 +27,8 @@ export function SettingsTab(): ReactElement {
             }
             second={
               <>
-                <SchoolYearSection />
+                <ClassesSection />
+                <DeletedPlayers />
                 <About />
               </>
             }

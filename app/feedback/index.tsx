@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import type { StackScreen } from '@/app/routes';
 import { MessageCard } from '@/components/feedback/MessageCard';
+import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Section } from '@/components/layout/Section';
@@ -13,7 +14,6 @@ import { UnsavedQuestion } from '@/components/shared/UnsavedQuestion';
 import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useBusyAction } from '@/hooks/useBusyAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
@@ -29,7 +29,6 @@ export function FeedbackScreen({ navigation }: StackScreen<'Feedback'>): ReactEl
   const { feedback } = useServices();
   const messages = useStore(feedback.state);
   const [text, setText] = useState('');
-  const [, run] = useBusyAction();
   const fault = feedbackFault(text, messages);
   const guard = useLeaveGuard(fault !== 'blank');
   const errors = {
@@ -43,48 +42,52 @@ export function FeedbackScreen({ navigation }: StackScreen<'Feedback'>): ReactEl
     setText('');
   }
 
+  const form = (
+    <>
+      {!feedback.canSend && <Notice tone="clay" message={t('feedback.notSetUp')} />}
+      <TextField
+        multiline
+        autoCorrect
+        label={t('feedback.message')}
+        placeholder={t('feedback.placeholder')}
+        value={text}
+        error={fault && errors[fault]}
+        onChangeText={setText}
+        testID="feedback-text"
+      />
+      <View className="flex-row gap-3">
+        <Hint className="flex-1">{t('feedback.noNames')}</Hint>
+        <Hint
+          tone={fault === 'tooLong' ? 'danger' : 'muted'}
+          testID="feedback-counter"
+        >{`${feedbackLength(text)} / ${MAX_FEEDBACK_LENGTH}`}</Hint>
+      </View>
+      <Button
+        variant="solid"
+        icon="send"
+        label={t('feedback.send')}
+        disabled={fault !== undefined}
+        onPress={send}
+        testID="feedback-send"
+      />
+    </>
+  );
+  const past = messages.length > 0 && (
+    <Section title={t('feedback.past')}>
+      <ShowMore items={[...messages].reverse()} step={10}>
+        {(shown) => shown.map((message) => <MessageCard key={message.id} message={message} />)}
+      </ShowMore>
+    </Section>
+  );
+
   return (
     <Screen
       title={t('feedback.title')}
       subtitle={t('feedback.subtitle')}
       onBack={navigation.goBack}
     >
-      <ScrollBody reading>
-        {!feedback.canSend && <Notice tone="warning" message={t('feedback.notSetUp')} />}
-        <TextField
-          multiline
-          autoCorrect
-          label={t('feedback.message')}
-          placeholder={t('feedback.placeholder')}
-          value={text}
-          error={fault && errors[fault]}
-          onChangeText={setText}
-          testID="feedback-text"
-        />
-        <View className="flex-row gap-3">
-          <Hint className="flex-1">{t('feedback.noNames')}</Hint>
-          <Hint
-            tone={fault === 'tooLong' ? 'error' : 'muted'}
-            testID="feedback-counter"
-          >{`${feedbackLength(text)} / ${MAX_FEEDBACK_LENGTH}`}</Hint>
-        </View>
-        <Button
-          variant="solid"
-          icon="send"
-          label={t('feedback.send')}
-          disabled={fault !== undefined}
-          onPress={() => run(send)}
-          testID="feedback-send"
-        />
-        {messages.length > 0 && (
-          <Section title={t('feedback.past')}>
-            <ShowMore items={[...messages].reverse()} step={10}>
-              {(shown) =>
-                shown.map((message) => <MessageCard key={message.id} message={message} />)
-              }
-            </ShowMore>
-          </Section>
-        )}
+      <ScrollBody>
+        <Columns first={form} second={past} />
       </ScrollBody>
       <UnsavedQuestion guard={guard} />
     </Screen>

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
+import { Notice } from '@/components/shared/Notice';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Overlay } from '@/components/ui/Overlay';
-import { Text } from '@/components/ui/Text';
+import { Strong, Text } from '@/components/ui/Text';
+import { usePinIsSet } from '@/hooks/usePin';
 import { useWords } from '@/hooks/useWords';
 
 import { GuardedDialog } from './Guarded';
@@ -12,6 +14,7 @@ import { NewPinDialog } from './NewPinDialog';
 /** The code is shown only once, so it stays up while the teacher notes it in another app. */
 export function ChoosePin({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useWords();
+  const [replacesOne] = useState(usePinIsSet());
   const [recoveryCode, setRecoveryCode] = useState<string>();
   return (
     <Overlay onDismiss={recoveryCode ? undefined : onClose}>
@@ -23,20 +26,22 @@ export function ChoosePin({ onClose }: { onClose: () => void }): ReactElement {
               variant="solid"
               label={t('pin.recovery.noted')}
               onPress={onClose}
+              testID="confirm"
               className="grow"
             />
           }
         >
           <Text tone="muted">{t('pin.recovery.writeDown')}</Text>
-          <Text
+          <Strong
             selectable
-            variant="title"
+            size="heading"
             tone="primary"
             testID="recovery-code"
-            className="rounded-xl bg-primary-50 p-3 text-center"
+            className="rounded-xl bg-primary-tint p-3 text-center"
           >
             {recoveryCode}
-          </Text>
+          </Strong>
+          {replacesOne && <Notice tone="clay" message={t('pin.recovery.oldOneVoid')} />}
         </Dialog>
       ) : (
         <GuardedDialog onCancel={onClose}>

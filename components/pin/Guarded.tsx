@@ -1,64 +1,94 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Screen, type ScreenProps } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { FormDialog } from '@/components/shared/FormDialog';
 import { Card } from '@/components/ui/Card';
-import { Overlay } from '@/components/ui/Overlay';
-import { Text } from '@/components/ui/Text';
+import { Concealed, Overlay } from '@/components/ui/Overlay';
+import { Strong } from '@/components/ui/Text';
 import { useLocked } from '@/hooks/usePin';
+import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 
 import { PinChallenge } from './PinChallenge';
 
 // The guard stands in what is drawn rather than on the way there, so no route gets round it.
 
-function LockedBody(): ReactElement {
+/** Once opened, guarded content stays mounted while locked, so that nothing typed is lost. */
+function useHasOpened(locked: boolean): boolean {
+  const [hasOpened, setHasOpened] = useState(!locked);
+  if (!locked && !hasOpened) setHasOpened(true);
+  return hasOpened;
+}
+
+export function GuardedBody({ children }: { children: ReactNode }): ReactElement {
   const { t } = useWords();
+  const locked = useLocked();
+  const hasOpened = useHasOpened(locked);
+  const inView = useIsFocused();
   return (
-    <ScrollBody reading>
-      <Card className="w-full max-w-dialog gap-1 self-center">
-        <Text role="heading" aria-level={2} variant="heading" className="text-center">
-          {t('pin.title')}
-        </Text>
-        <PinChallenge />
-      </Card>
-    </ScrollBody>
+    <>
+      {hasOpened && (
+        <View style={{ flex: 1, display: locked ? 'none' : 'flex' }}>
+          <Concealed value={locked}>{children}</Concealed>
+        </View>
+      )}
+      {locked && inView && (
+        <ScrollBody>
+          <Card className="w-full max-w-dialog gap-1 self-center">
+            <Strong role="heading" aria-level={2} size="heading" className="text-center">
+              {t('pin.title')}
+            </Strong>
+            <PinChallenge />
+          </Card>
+        </ScrollBody>
+      )}
+    </>
   );
 }
 
-export function GuardedBody({ children }: { children: ReactNode }): ReactNode {
-  return useLocked() ? <LockedBody /> : children;
-}
-
-export function GuardedScreen(screen: ScreenProps): ReactElement {
-  const { title, subtitle, onBack } = screen;
-  if (!useLocked()) return <Screen {...screen} />;
+export function GuardedScreen({ action, footer, children, ...screen }: ScreenProps): ReactElement {
+  const open = !useLocked();
   return (
-    <Screen title={title} subtitle={subtitle} onBack={onBack}>
-      <LockedBody />
+    <Screen {...screen} action={open && action} footer={open && footer}>
+      <GuardedBody>{children}</GuardedBody>
     </Screen>
   );
 }
 
-export function GuardedDialog({
-  onCancel,
-  children,
-}: {
+export function PinDialog({ onCancel }: { onCancel: () => void }): ReactElement {
+  const { t } = useWords();
+  return (
+    <FormDialog title={t('pin.title')} onCancel={onCancel}>
+      <PinChallenge />
+    </FormDialog>
+  );
+}
+
+interface GuardedDialogProps {
+  guarded?: boolean;
   onCancel: () => void;
   children: ReactNode;
-}): ReactElement {
-  const { t } = useWords();
-  const locked = useLocked();
+}
+
+/** A dialog that had to ask for the PIN is an errand of its own: closing it locks again. */
+export function GuardedDialog({
+  guarded = true,
+  onCancel,
+  children,
+}: GuardedDialogProps): ReactElement {
+  const { lock } = useServices().pin;
+  const locked = useLocked() && guarded;
+  const hasOpened = useHasOpened(locked);
+  const [askedForPin] = useState(locked);
+  useEffect(() => (askedForPin ? lock.close : undefined), [askedForPin, lock]);
+
   return (
     <Overlay onDismiss={onCancel}>
-      {locked ? (
-        <FormDialog title={t('pin.title')} onCancel={onCancel}>
-          <PinChallenge />
-        </FormDialog>
-      ) : (
-        children
-      )}
+      {hasOpened && <Concealed value={locked}>{children}</Concealed>}
+      {locked && <PinDialog onCancel={onCancel} />}
     </Overlay>
   );
 }

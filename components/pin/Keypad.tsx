@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Grid } from '@/components/layout/Grid';
-import { Button } from '@/components/ui/Button';
+import { buttonStyle } from '@/components/ui/ButtonFace';
 import { IconButton } from '@/components/ui/IconButton';
-import { Hint } from '@/components/ui/Text';
+import { Hint, Strong } from '@/components/ui/Text';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useWords } from '@/hooks/useWords';
 import { PIN_LENGTH } from '@/rules/pin';
@@ -19,9 +19,8 @@ interface KeypadProps {
 
 export function Keypad({ prompt, error, disabled, onComplete }: KeypadProps): ReactElement {
   const { t } = useWords();
-  const { short, landscape } = useScreenShape();
+  const { flat } = useScreenShape();
   const [typed, setTyped] = useState('');
-  const flat = short && landscape;
 
   function type(digit: string): void {
     const pin = typed + digit;
@@ -30,20 +29,28 @@ export function Keypad({ prompt, error, disabled, onComplete }: KeypadProps): Re
   }
 
   const key = (digit: string): ReactElement => (
-    <Button
+    <Pressable
       key={digit}
-      label={digit}
+      role="button"
       disabled={disabled}
       onPress={() => type(digit)}
       testID={`key-${digit}`}
-    />
+      className={buttonStyle({
+        variant: disabled ? 'disabled' : 'outline',
+        className: 'active:opacity-60',
+      })}
+    >
+      <Strong size="heading" tone={disabled ? 'muted' : 'ink'}>
+        {digit}
+      </Strong>
+    </Pressable>
   );
 
   return (
     <View className="items-center gap-2">
       <Hint
         role={error ? 'alert' : undefined}
-        tone={error ? 'error' : 'muted'}
+        tone={error ? 'danger' : 'muted'}
         className={`max-w-full text-center ${flat ? '' : 'min-h-10'}`}
       >
         {error ?? prompt}
@@ -57,7 +64,7 @@ export function Keypad({ prompt, error, disabled, onComplete }: KeypadProps): Re
         {Array.from({ length: PIN_LENGTH }, (_, index) => (
           <View
             key={index}
-            className={`h-4 w-4 rounded-full border-2 border-primary-600 ${index < typed.length ? 'bg-primary-600' : 'bg-background-0'}`}
+            className={`h-4 w-4 rounded-full border-2 border-primary ${index < typed.length ? 'bg-primary' : 'bg-card'}`}
           />
         ))}
       </View>

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { use, useState, useTransition, type ReactElement } from 'react';
 
 import { FormDialog } from '@/components/shared/FormDialog';
-import { useBusyAction } from '@/hooks/useBusyAction';
+import { Errand } from '@/hooks/usePin';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 
@@ -15,12 +15,13 @@ interface NewPinDialogProps {
 export function NewPinDialog({ onChosen, onCancel }: NewPinDialogProps): ReactElement {
   const { t } = useWords();
   const { pin } = useServices();
+  const errand = use(Errand);
   const [first, setFirst] = useState<string>();
   const [fault, setFault] = useState<'mismatch' | 'notStored'>();
-  const [busy, run] = useBusyAction();
+  const [busy, whileBusy] = useTransition();
 
   async function store(typed: string): Promise<void> {
-    const recoveryCode = await pin.choose(typed);
+    const recoveryCode = await pin.choose(typed, errand);
     if (recoveryCode) onChosen(recoveryCode);
     else setFault('notStored');
   }
@@ -28,7 +29,7 @@ export function NewPinDialog({ onChosen, onCancel }: NewPinDialogProps): ReactEl
   function enter(typed: string): void {
     setFirst(first ? undefined : typed);
     setFault(first && typed !== first ? 'mismatch' : undefined);
-    if (typed === first) run(() => store(typed));
+    if (typed === first) whileBusy(() => store(typed));
   }
 
   return (

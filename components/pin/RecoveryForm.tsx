@@ -1,22 +1,24 @@
-import { useState, type ReactElement } from 'react';
+import { useState, useTransition, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useBusyAction } from '@/hooks/useBusyAction';
+import { useToast } from '@/components/ui/Toast';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 
 export function RecoveryForm(): ReactElement {
   const { t } = useWords();
   const { pin } = useServices();
+  const toast = useToast();
   const [code, setCode] = useState('');
   const [refusedCode, setRefusedCode] = useState<string>();
-  const [busy, run] = useBusyAction();
+  const [busy, whileBusy] = useTransition();
 
   async function recover(): Promise<void> {
-    if (!(await pin.recover(code))) setRefusedCode(code);
+    if (await pin.recover(code)) toast({ message: t('pin.removedBy.code') });
+    else setRefusedCode(code);
   }
 
   return (
@@ -29,13 +31,13 @@ export function RecoveryForm(): ReactElement {
         value={code}
         error={code === refusedCode ? t('pin.recovery.wrong') : undefined}
         onChangeText={setCode}
-        onSubmitEditing={() => run(recover)}
+        onSubmitEditing={() => whileBusy(recover)}
       />
       <Button
         variant="solid"
         label={t('pin.remove')}
-        disabled={busy}
-        onPress={() => run(recover)}
+        busy={busy}
+        onPress={() => whileBusy(recover)}
       />
     </View>
   );

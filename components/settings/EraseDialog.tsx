@@ -5,21 +5,18 @@ import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 import { tidy } from '@/rules/text';
-import type { Erasure } from '@/services/school-year';
+import type { Erasure } from '@/services/erasure';
 
-export interface EraseRequest {
+interface EraseDialogProps {
   title: string;
   erasure: Erasure;
+  onClose: () => void;
 }
 
-export function EraseDialog({
-  title,
-  erasure,
-  onClose,
-}: EraseRequest & { onClose: () => void }): ReactElement {
+export function EraseDialog({ title, erasure, onClose }: EraseDialogProps): ReactElement {
   const { t } = useWords();
-  const { schoolYear } = useServices();
-  const [{ players, sessions }] = useState(() => schoolYear.extentOf(erasure));
+  const { extentOf, erase } = useServices().erasure;
+  const [{ players, sessions }] = useState(() => extentOf(erasure));
   const [typed, setTyped] = useState('');
   const word = t('erase.word');
   return (
@@ -31,7 +28,8 @@ export function EraseDialog({
       })}
       actionLabel={t('erase.action')}
       disabled={tidy(typed).toUpperCase() !== word}
-      onConfirm={() => schoolYear.erase(erasure)}
+      onConfirm={() => erase(erasure)}
+      doneMessage={t('erase.done')}
       onClose={onClose}
     >
       <TextField

@@ -1,50 +1,52 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Section } from '@/components/layout/Section';
 import { Confirmation } from '@/components/shared/Confirmation';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { LinkRow } from '@/components/shared/LinkRow';
+import { Notice } from '@/components/shared/Notice';
+import { Row } from '@/components/shared/Row';
+import { RowGroup } from '@/components/shared/RowGroup';
+import { Icon } from '@/components/ui/Icon';
 import { Hint } from '@/components/ui/Text';
-import { usePinIsSet } from '@/hooks/usePin';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
 
 export function PinSection({ onChoose }: { onChoose: () => void }): ReactElement {
   const { t } = useWords();
   const { pin } = useServices();
-  const isSet = usePinIsSet();
+  const { isSet, removedBy } = useStore(pin.state);
   const [removing, setRemoving] = useState(false);
   return (
     <Section title={t('pin.title')}>
-      <Card className="gap-3">
-        <Hint>{t(isSet ? 'pin.isOn' : 'pin.isOff')}</Hint>
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            variant={isSet ? 'outline' : 'solid'}
-            icon="lock-outline"
-            label={t(isSet ? 'pin.change' : 'pin.set')}
-            onPress={onChoose}
-            testID="choose-pin"
-            className="grow"
+      {removedBy && (
+        <Notice tone="clay" icon="lock-open" message={t(`pin.removedBy.${removedBy}`)} />
+      )}
+      <RowGroup>
+        <LinkRow
+          leading={<Icon name="lock-outline" tone="primary" />}
+          title={t(isSet ? 'pin.change' : 'pin.set')}
+          onPress={onChoose}
+          testID="choose-pin"
+        />
+        {isSet && (
+          <Row
+            tone="danger"
+            leading={<Icon name="lock-open" tone="danger" />}
+            title={t('pin.remove')}
+            onPress={() => setRemoving(true)}
+            testID="remove-pin"
           />
-          {isSet && (
-            <Button
-              variant="caution"
-              label={t('pin.remove')}
-              onPress={() => setRemoving(true)}
-              testID="remove-pin"
-              className="grow"
-            />
-          )}
-        </View>
-      </Card>
+        )}
+      </RowGroup>
+      <Hint size="caption">{t(isSet ? 'pin.isOn' : 'pin.isOff')}</Hint>
       {removing && (
         <Confirmation
           title={t('pin.removeTitle')}
           message={t('pin.removeMessage')}
           actionLabel={t('pin.remove')}
           onConfirm={pin.remove}
+          doneMessage={t('pin.removed')}
           onClose={() => setRemoving(false)}
         />
       )}

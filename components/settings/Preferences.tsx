@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Section } from '@/components/layout/Section';
-import { Choice } from '@/components/shared/Choice';
-import { Button } from '@/components/ui/Button';
-import { Switch } from '@/components/ui/Switch';
+import { Row } from '@/components/shared/Row';
+import { RowGroup } from '@/components/shared/RowGroup';
+import { SwitchRow } from '@/components/shared/SwitchRow';
+import { Icon } from '@/components/ui/Icon';
+import { Segments } from '@/components/ui/Segments';
 import { useServices } from '@/hooks/useServices';
 import { useSetting } from '@/hooks/useSetting';
 import { useWords } from '@/hooks/useWords';
@@ -14,29 +16,34 @@ const LANGUAGE_NAMES: Record<Language, string> = { fr: 'Français', en: 'English
 
 export function Preferences(): ReactElement {
   const { t } = useWords();
-  const { sound } = useServices();
+  const { sound } = useServices().device;
   const [language, setLanguage] = useSetting('language');
   const [soundOn, setSoundOn] = useSetting('soundOn');
   return (
     <>
       <Section title={t('settings.language')}>
-        <Choice
+        <Segments
           label={t('settings.language')}
           options={LANGUAGES}
           chosen={language}
           nameOf={(option) => LANGUAGE_NAMES[option]}
+          testIdOf={(option) => `language-${option}`}
           onChoose={setLanguage}
         />
       </Section>
       <Section title={t('settings.sound')}>
-        <Switch label={t('settings.beep')} on={soundOn} onChange={setSoundOn} testID="sound" />
-        <Button
-          icon="volume-up"
-          label={t('settings.hearBeep')}
-          disabled={!soundOn}
-          onPress={sound.beep}
-          testID="hear-beep"
-        />
+        <RowGroup>
+          <SwitchRow title={t('settings.beep')} on={soundOn} onChange={setSoundOn} testID="sound" />
+          {soundOn && (
+            <Row
+              tone="primary"
+              leading={<Icon name="volume-up" tone="primary" />}
+              title={t('settings.hearBeep')}
+              onPress={sound.beep}
+              testID="hear-beep"
+            />
+          )}
+        </RowGroup>
       </Section>
     </>
   );

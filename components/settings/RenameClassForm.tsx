@@ -1,51 +1,48 @@
 import { useState, type ReactElement } from 'react';
 
+import { ClassField } from '@/components/players/ClassField';
 import { FormDialog } from '@/components/shared/FormDialog';
-import { TextField } from '@/components/ui/TextField';
+import { useAllPlayers } from '@/hooks/usePlayers';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
-import { classFault, matchClass, MAX_CLASS_LENGTH } from '@/rules/players';
+import { classFault, classNames, matchClass } from '@/rules/class-names';
 
 interface RenameClassFormProps {
+  title: string;
   current: string;
-  classes: readonly string[];
   onClose: () => void;
 }
 
-export function RenameClassForm({ current, classes, onClose }: RenameClassFormProps): ReactElement {
+export function RenameClassForm({ title, current, onClose }: RenameClassFormProps): ReactElement {
   const { t } = useWords();
-  const { schoolYear } = useServices();
+  const { renameClass } = useServices();
   const [typed, setTyped] = useState(current);
-  const others = classes.filter((name) => name !== current);
-  const name = matchClass(typed, others);
+  const others = classNames(useAllPlayers()).filter((name) => name !== current);
+  const name = classFault(typed) ? undefined : matchClass(typed, others);
   const merges = others.some((other) => other === name);
-  const error = name
-    ? classFault(name) && t('fault.tooLong', { max: MAX_CLASS_LENGTH })
-    : t('fault.blank');
 
   function submit(): void {
-    if (!name || error) return;
-    schoolYear.renameClass(current, name);
+    if (!name) return;
+    void renameClass(current, name);
     onClose();
   }
 
   return (
     <FormDialog
-      title={t('classes.rename', { name: current })}
+      title={title}
       onCancel={onClose}
       action={{
         label: t(merges ? 'classes.merge' : 'action.save'),
+        disabled: !name,
         onPress: submit,
         testID: 'class-save',
       }}
     >
-      <TextField
+      <ClassField
         autoFocus
-        autoCapitalize="characters"
         label={t('classes.newName')}
         value={typed}
-        error={error}
-        warning={merges ? t('classes.willMerge') : undefined}
+        warning={merges ? t('classes.willMerge', { name }) : undefined}
         onChangeText={setTyped}
         onSubmitEditing={submit}
         testID="class-name"

@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 
-import { Rebond } from '@/app/root';
+import { createApp } from '@/app/root';
 import { createDevDevice } from '@/dev/device';
 import { fillWithDemo } from '@/dev/sample/demo';
 import { createMemoryStore } from '@/test/stand-ins/memory-store';
@@ -10,4 +10,4 @@ const filled = fillWithDemo(inMemory);
 // The app may have the store once the sample data is in it.
 const device = { ...inMemory, store: { ...inMemory.store, claim: () => filled } };
 
-registerRootComponent(() => <Rebond device={device} />);
+registerRootComponent(createApp(device));
