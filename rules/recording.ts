@@ -39,7 +39,8 @@ function amend(bout: Bout, ball: LoggedBall, changes: Partial<LoggedBall>): Bout
 export function recordTap(bout: Bout, tapped: Point, hitter: number): Bout {
   const point = roundPoint(tapped);
   const kind = recordedKinds(bout).find((each) => isMiss(each) !== isOnTable(point));
-  if (!kind || !takesBalls(bout, hitter)) return bout;
+  // A diagram that has no size yet gives no point, and the stored bout could not be read back.
+  if (!kind || !Number.isFinite(point.x + point.y) || !takesBalls(bout, hitter)) return bout;
   return append(bout, { ...point, kind, hitter, named: false });
 }
 

@@ -3,11 +3,11 @@ import type { Page, ViewportSize } from '@playwright/test';
 
 import { createTranslator } from '@/i18n/translator';
 import type { Language } from '@/rules/language';
-import { find } from '@/test/browser/support/actions';
+import { untilTouchable } from '@/test/browser/support/actions';
 import { expect } from '@/test/browser/support/fixtures';
 
 import { brokenWords, layoutFaults } from './layout';
-import type { Visit } from './tours';
+import type { Visit } from './visit';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -39,7 +39,7 @@ export async function inspect(
   await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
 
   async function stop(name: string) {
-    await find(page, 'touch-shield').waitFor({ state: 'hidden' });
+    await untilTouchable(page);
     await page.evaluate(
       () => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn, 30))),
     );

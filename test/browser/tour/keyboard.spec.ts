@@ -20,8 +20,10 @@ test('a dialog takes the focus, keeps it, and gives it back', async ({ page }) =
 test('the space bar works a choice and a switch', async ({ page }) => {
   await page.goto('/setup/rear');
   await page.getByRole('radio', { name: 'Ratio', exact: true }).press('Space');
-  await page.getByRole('switch', { name: 'No time limit' }).press('Space');
-  await expect(page.getByRole('switch', { name: 'No time limit' })).toBeChecked();
+  await expect(find(page, 'mode-ratio')).toBeChecked();
+  await page.goto('/zones/smash');
+  await page.getByRole('switch', { name: 'Deep zone' }).press('Space');
+  await expect(find(page, 'deep-zone')).toBeChecked();
 });
 
 test('the keyboard never wanders into a tab that is out of view', async ({ page }) => {

@@ -19,10 +19,10 @@ export function layoutFaults(page: Page) {
     for (const text of shown('[dir=auto]:not(input, textarea)')) {
       const box = text.getBoundingClientRect();
       const parent = text.parentElement!.getBoundingClientRect();
-      // Live's title may be shortened, since its subtitle repeats the name.
-      const mayBeCut = text.matches('[data-testid=live] h1');
-      if (text.scrollWidth > text.clientWidth && !mayBeCut) report('cut', text);
-      if (box.left < -1 || box.right > innerWidth + 1) report('off the screen', text);
+      const scrollsSideways = text.closest('[data-testid=paste-column], [data-testid=known-class]');
+      if (text.scrollWidth > text.clientWidth) report('cut', text);
+      if (!scrollsSideways && (box.left < -1 || box.right > innerWidth + 1))
+        report('off the screen', text);
       if (
         box.left < parent.left - 2 ||
         box.right > parent.right + 2 ||
@@ -35,7 +35,7 @@ export function layoutFaults(page: Page) {
       if (control.getBoundingClientRect().bottom > innerHeight + 1)
         report('below the screen', control);
     }
-    for (const table of shown('[data-testid=table]')) {
+    for (const table of shown('[data-testid=table], [data-testid=table-a]')) {
       if (table.clientWidth < 120) report('too small to aim at', table);
     }
     return faults;
