@@ -1,7 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { TextScale } from '@/components/ui/TextScale';
+
 import { TopBar, type TopBarProps } from './TopBar';
+
+/** The title is large already, and never scrolls away. */
+const MAX_TITLE_SCALE = 1.15;
 
 export interface ScreenProps extends TopBarProps {
   footer?: ReactNode;
@@ -12,7 +17,9 @@ export interface ScreenProps extends TopBarProps {
 export function Screen({ footer, children, ...header }: ScreenProps): ReactElement {
   return (
     <View className="flex-1 bg-page">
-      <TopBar {...header} />
+      <TextScale max={MAX_TITLE_SCALE}>
+        <TopBar {...header} />
+      </TextScale>
       <View role="main" className="flex-1">
         {children}
       </View>
