@@ -1,19 +1,14 @@
-import { get, setMany } from 'idb-keyval';
+import { commit, type Turn } from './database';
+import { localStorageIfAllowed } from './local-storage';
 
-import { withDatabase } from './database';
+/** The data's keys, and the PIN's. */
+const OLD_KEY = /^rebond[:.]/;
 
-const MOVED_KEY = 'moved-out-of-local-storage';
-
-/**
- * Rebond 1.0 kept its data in localStorage. One transaction copies all of it and notes that it did,
- * since a kill can bring the old copy back after it was removed.
- */
-export async function moveOutOfLocalStorage(): Promise<void> {
-  const entries = Object.entries<string>(localStorage).filter(([key]) => /^rebond[:.]/.test(key));
-  if (entries.length === 0) return;
-  await withDatabase(async (database) => {
-    if (!(await get(MOVED_KEY, database)))
-      await setMany([...entries, [MOVED_KEY, 'true']], database);
-  });
-  for (const [key] of entries) localStorage.removeItem(key);
+/** Rebond 1.0 kept its data in localStorage. It is removed only once all of it is copied. */
+export async function moveOutOfLocalStorage(turn: Turn): Promise<void> {
+  const stored = Object.entries<string>(localStorageIfAllowed() ?? {});
+  const old = stored.filter(([key]) => OLD_KEY.test(key));
+  // A kill can bring the old copy back after its removal, and it must not replace newer data.
+  if (old.length > 0 && turn.stampAtStart === null) await commit(turn, old);
+  for (const [key] of old) localStorage.removeItem(key);
 }
