@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createApp } from '@/app/root';
 import { createDevice } from '@/device/device';
 import { createFeedbackSender } from '@/device/feedback-sender';
+import { keepFilesOffline } from '@/device/offline';
 
 const device = {
   ...createDevice(),
@@ -10,3 +11,4 @@ const device = {
 };
 
 registerRootComponent(createApp(device));
+keepFilesOffline(device.log);

@@ -17,9 +17,12 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
     actionTimeout: 15_000,
+    // Only the tests of the installed app pay for its download.
+    serviceWorkers: 'block',
   },
   projects: [
     { name: 'quick', testIgnore: '**/*.long.spec.ts' },
     { name: 'long', testMatch: '**/*.long.spec.ts', timeout: 20 * 60_000 },
+    { name: 'webkit', testDir: 'test/webkit' },
   ],
 });

@@ -7,8 +7,8 @@ export const FEEDBACK_URL = 'http://127.0.0.1:18417';
 
 export const WEB_BUILD = process.env.WEB_BUILD ?? 'build/web';
 
-// Chromium's own report of a request that a test made fail.
-const FAILED_REQUEST = /^Failed to load resource/;
+// The reports of a request that a test made fail, and of the worker that tests block.
+const CAUSED_BY_TESTS = /^(Failed to load resource|Service Worker registration blocked)/;
 
 export const test = base.extend<{ complaints: string[] }, { site: string }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern.
@@ -21,7 +21,7 @@ export const test = base.extend<{ complaints: string[] }, { site: string }>({
       context.on('weberror', (failure) => complaints.push(failure.error().message));
       context.on('console', (message) => {
         const serious = ['warning', 'error'].includes(message.type());
-        if (serious && !FAILED_REQUEST.test(message.text())) complaints.push(message.text());
+        if (serious && !CAUSED_BY_TESTS.test(message.text())) complaints.push(message.text());
       });
       await provide(complaints);
       expect(complaints).toEqual([]);
