@@ -8,6 +8,7 @@ import { FirstSteps } from '@/components/home/FirstSteps';
 import { LatestSessions } from '@/components/home/LatestSessions';
 import { OpenSessionNotice } from '@/components/home/OpenSessionNotice';
 import { ScorerTile } from '@/components/home/ScorerTile';
+import { InstallNotice } from '@/components/install';
 import { Grid } from '@/components/layout/Grid';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -49,6 +50,7 @@ export function HomeTab({ navigation: { navigate } }: TabScreen<'Home'>): ReactE
           />
         )}
         <DateNotice />
+        <InstallNotice />
         <FirstSteps onAddClass={() => navigate('PasteClass')} onSetZones={setZones} />
         <Grid columns={wide && landscape ? 4 : 2}>
           {SCORER_TYPES.map((scorer) => (

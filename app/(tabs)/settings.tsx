@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { InstallSection } from '@/components/install';
 import { Columns } from '@/components/layout/Columns';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ChoosePin } from '@/components/pin/ChoosePin';
@@ -23,6 +24,7 @@ export function SettingsTab(): ReactElement {
               <>
                 <Preferences />
                 <PinSection onChoose={() => setChoosingPin(true)} />
+                <InstallSection />
               </>
             }
             second={

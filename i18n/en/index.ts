@@ -2,6 +2,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { feedback } from './feedback';
 import { home } from './home';
+import { install } from './install';
 import { live } from './live';
 import { players } from './players';
 import { progress } from './progress';
@@ -14,6 +15,7 @@ export const en = {
   ...errors,
   ...feedback,
   ...home,
+  ...install,
   ...live,
   ...players,
   ...progress,

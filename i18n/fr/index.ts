@@ -4,6 +4,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { feedback } from './feedback';
 import { home } from './home';
+import { install } from './install';
 import { live } from './live';
 import { players } from './players';
 import { progress } from './progress';
@@ -17,6 +18,7 @@ export const fr: typeof en = {
   ...errors,
   ...feedback,
   ...home,
+  ...install,
   ...live,
   ...players,
   ...progress,

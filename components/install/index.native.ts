@@ -1,0 +1,3 @@
+// A phone app is already installed.
+export const InstallNotice = (): null => null;
+export const InstallSection = (): null => null;

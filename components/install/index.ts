@@ -1,0 +1,2 @@
+export { InstallNotice } from './InstallNotice';
+export { InstallSection } from './InstallSection';

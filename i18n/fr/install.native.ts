@@ -1,0 +1,2 @@
+/** Only a browser has anything to say about installing. */
+export const install = {};
