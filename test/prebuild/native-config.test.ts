@@ -8,6 +8,7 @@ import { ScratchProject } from './scratch-project';
 const ANDROID = 'android/app/src/main';
 const MANIFEST = `${ANDROID}/AndroidManifest.xml`;
 const INFO_PLIST = 'ios/Rebond/Info.plist';
+const APP_DELEGATE = 'ios/Rebond/AppDelegate.swift';
 const XCODE_PROJECT = 'ios/Rebond.xcodeproj/project.pbxproj';
 const IOS_IMAGES = 'ios/Rebond/Images.xcassets';
 
@@ -97,8 +98,8 @@ describe('the generated Android project', () => {
   it("has Rebond's icon and splash", () => {
     assertHolds(
       `${ANDROID}/res/values/colors.xml`,
-      '<color name="iconBackground">#0C856E</color>',
-      '<color name="splashscreen_background">#0C856E</color>',
+      '<color name="iconBackground">#002B5B</color>',
+      '<color name="splashscreen_background">#002B5B</color>',
     );
     assertExists(`${ANDROID}/res/mipmap-xxxhdpi/ic_launcher_foreground.webp`);
     assertExists(`${ANDROID}/res/mipmap-xxxhdpi/ic_launcher_monochrome.webp`);
@@ -107,6 +108,18 @@ describe('the generated Android project', () => {
 });
 
 describe('the generated iOS project', () => {
+  // Built with the iOS 27 SDK, an app with no scene crashes before its first frame.
+  it('starts in a scene, and in one only', () => {
+    assertHolds(
+      INFO_PLIST,
+      '<key>UIApplicationSceneManifest</key>',
+      '<key>UIApplicationSupportsMultipleScenes</key><false/>',
+      '<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>',
+    );
+    assertHolds(APP_DELEGATE, 'ExpoReactNativeFactoryProvider');
+    assert.doesNotMatch(project.read(APP_DELEGATE), /UIWindow\(|startReactNative/);
+  });
+
   it('declares no permission, background mode or entitlement', () => {
     assert.doesNotMatch(project.read(INFO_PLIST), /UsageDescription|UIBackgroundModes/);
     assert.doesNotMatch(project.read('ios/Rebond/Rebond.entitlements'), /<key>/);
