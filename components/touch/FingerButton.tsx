@@ -18,11 +18,13 @@ export function FingerButton({ effect, prepare, ...props }: FingerButtonProps): 
 
   const view = useTouchTarget(({ isSecondTap }) => {
     if (!effect || (isSecondTap && effect !== latestEffect.current)) return undefined;
-    latestEffect.current = effect;
+    // Until this finger lifts there is nothing to repeat, so two that land together are one press.
+    latestEffect.current = undefined;
     const press = prepare();
     setHeld(true);
     return {
       onRelease(heldMs = Infinity) {
+        latestEffect.current = effect;
         setHeld(false);
         if (heldMs < SLOW_PRESS_MS) press();
       },

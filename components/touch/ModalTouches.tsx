@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, SyntheticEvent } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTouches } from './touch-context';
@@ -6,15 +6,11 @@ import { TouchShield } from './TouchShield';
 
 /** Gives a modal's window its own shield, and keeps its touches from the screen underneath. */
 export function ModalTouches({ children }: { children: ReactNode }): ReactElement {
-  const { noteActivity } = useTouches();
-
-  function keepHere(event: Pick<SyntheticEvent, 'stopPropagation'>): void {
-    noteActivity();
-    event.stopPropagation();
-  }
+  const { tracker } = useTouches();
+  useLayoutEffect(() => tracker.cover(), [tracker]);
 
   return (
-    <View className="flex-1" onTouchStart={keepHere} onPointerDown={keepHere}>
+    <View className="flex-1">
       {children}
       <TouchShield />
     </View>

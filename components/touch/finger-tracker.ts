@@ -44,6 +44,8 @@ interface Touch {
 /** Follows each finger on its own, whatever the others are doing. */
 export interface FingerTracker {
   add(target: Target): () => void;
+  /** Puts every target out of reach, until the function that it gives is called. */
+  cover(): () => void;
   land(finger: Finger, time: number): void;
   move(finger: Finger): void;
   /** Tells whether the finger had landed on a target. */
@@ -60,6 +62,7 @@ export function createFingerTracker(): FingerTracker {
   const targets = new Set<Target>();
   const down = new Map<Finger['identifier'], Touch>();
   let latest: Touch | undefined;
+  let covers = 0;
 
   function release({ identifier }: Finger, heldMs?: number): void {
     const touch = down.get(identifier);
@@ -72,7 +75,12 @@ export function createFingerTracker(): FingerTracker {
       targets.add(target);
       return () => targets.delete(target);
     },
+    cover() {
+      covers += 1;
+      return () => (covers -= 1);
+    },
     land(finger, time) {
+      if (covers > 0) return;
       // iOS reports fingers that land together once for each view they touch.
       const known = down.get(finger.identifier)?.from;
       if (known?.pageX === finger.pageX && known.pageY === finger.pageY) return;
