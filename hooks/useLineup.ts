@@ -32,8 +32,8 @@ export function useLineup(scorer: ScorerType, firstPlayerId?: string): LineupCho
     rotation,
     lineup,
     pickPupil: (playerId) => setPicks(pickPupil(picks, playerId, rotation.bothScored)),
-    // Both fix what was proposed so far, so that nobody ends up with two roles.
-    pickOpponent: (opponent) => setPicks({ playerId: lineup?.playerId, opponent }),
+    // Both fix what was proposed so far, so that changing one role moves no earlier one.
+    pickOpponent: (opponent) => setPicks({ ...picks, playerId: lineup?.playerId, opponent }),
     pickObserver: (observerId) =>
       setPicks({ ...lineup, opponent: lineup?.opponent ?? null, observerId }),
     clear: () => setPicks({}),

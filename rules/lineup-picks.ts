@@ -8,25 +8,33 @@ export interface Picks {
   observerId?: string;
 }
 
-/** The table proposes whatever was not picked. */
+const pupilsPlaying = ({ playerId, opponent }: Picks): string[] =>
+  [playerId, opponentIdOf({ opponent: opponent ?? undefined })].filter((id) => id !== undefined);
+
+/** The table proposes whatever was not picked, and replaces an observer who now plays. */
 export function lineupFrom(picks: Picks, rotation: Rotation): Lineup | undefined {
   const proposed = proposePair(rotation, picks.playerId);
-  const playerId = picks.playerId ?? proposed?.playerId;
+  const { playerId = proposed?.playerId, opponent = proposed?.opponent, observerId } = picks;
   if (playerId === undefined) return undefined;
-  const opponent =
-    picks.opponent === undefined ? proposed?.opponent : (picks.opponent ?? undefined);
-  const pair = { playerId, opponent };
-  return { ...pair, observerId: picks.observerId ?? proposeObserver(rotation, pair) };
+  const pair = { playerId, opponent: opponent ?? undefined };
+  const isFree = observerId !== undefined && !pupilsPlaying(pair).includes(observerId);
+  return { ...pair, observerId: isFree ? observerId : proposeObserver(rotation, pair) };
 }
 
-/** With both players scored, pupils are picked in pairs, and a third starts a new pair. */
-export function pickPupil(picks: Picks, playerId: string, bothScored: boolean): Picks {
-  if (!bothScored) {
-    const wasOpponent = opponentIdOf({ opponent: picks.opponent ?? undefined }) === playerId;
-    return { playerId, opponent: wasOpponent ? undefined : picks.opponent };
-  }
-  if (!picks.playerId || picks.opponent !== null) return { playerId, opponent: null };
-  return playerId === picks.playerId
-    ? {}
-    : { playerId: picks.playerId, opponent: pupilOpponent(playerId) };
+function pickPlayer(picks: Picks, playerId: string): Picks {
+  const wasOpponent = pupilsPlaying(picks)[1] === playerId;
+  return { ...picks, playerId, opponent: wasOpponent ? undefined : picks.opponent };
 }
+
+/** Picking a pupil again lets them go, and a third starts a new pair. */
+function pickForPair(picks: Picks, pupil: string): Picks {
+  const picked = pupilsPlaying(picks);
+  const toggled = picked.includes(pupil) ? picked.filter((id) => id !== pupil) : [...picked, pupil];
+  const [playerId, opponentId] = toggled.length > 2 ? [pupil] : toggled;
+  if (!playerId) return { observerId: picks.observerId };
+  return { ...picks, playerId, opponent: opponentId ? pupilOpponent(opponentId) : null };
+}
+
+/** What a touch on a pupil's tile does. */
+export const pickPupil = (picks: Picks, pupil: string, bothScored: boolean): Picks =>
+  bothScored ? pickForPair(picks, pupil) : pickPlayer(picks, pupil);

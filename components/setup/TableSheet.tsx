@@ -7,6 +7,7 @@ import { Hint } from '@/components/ui/Text';
 import { usePupilsOf } from '@/hooks/useClasses';
 import { useServices } from '@/hooks/useServices';
 import { useWords } from '@/hooks/useWords';
+import { rankedBy } from '@/rules/collections';
 import { TABLE_SIZE } from '@/rules/rotation';
 
 interface TableSheetProps {
@@ -21,6 +22,8 @@ export function TableSheet({ className, table, onSaved, onClose }: TableSheetPro
   const { t } = useWords();
   const { classes } = useServices();
   const pupils = usePupilsOf(className);
+  // Those already at the table come first, so that an absent one is found without scrolling.
+  const offered = rankedBy(pupils, ({ id }) => [table.includes(id) ? 0 : 1]);
   const [ids, setIds] = useState(table);
   const isTable = ids.length >= TABLE_SIZE.min && ids.length <= TABLE_SIZE.max;
   const removes = ids.length === 0 && table.length > 0;
@@ -49,7 +52,7 @@ export function TableSheet({ className, table, onSaved, onClose }: TableSheetPro
       <Hint>{t('setup.table.hint')}</Hint>
       <PlayerTiles
         several
-        players={pupils}
+        players={offered}
         chosenIds={ids}
         onPress={({ id }) =>
           setIds(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])
