@@ -1,4 +1,5 @@
 import { useState, useTransition, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { TextRoom } from '@/components/layout/TextRoom';
 import { Confirmation } from '@/components/shared/Confirmation';
@@ -42,22 +43,27 @@ export function SaveBar({ sessions, scorer, onSaving }: SaveBarProps): ReactElem
   return (
     <>
       {next && <NextLineup lineup={next} />}
-      <Button
-        variant="caution"
-        label={t('results.discard')}
-        disabled={saving}
-        onPress={() => setDiscarding(true)}
-        testID="discard"
-      />
-      <Button label={t('action.save')} disabled={saving} onPress={() => save()} testID="save" />
-      <TextRoom atLeast={112}>
-        <Button
-          variant="solid"
-          label={t('results.saveAndNext')}
-          disabled={saving}
-          onPress={() => save(scorer)}
-          testID="save-next"
-        />
+      {/* They wrap as one: a button left on the line above would lie where a table was. */}
+      <TextRoom atLeast={368}>
+        <View className="flex-row flex-wrap items-center justify-end gap-2">
+          <Button
+            variant="caution"
+            label={t('results.discard')}
+            disabled={saving}
+            onPress={() => setDiscarding(true)}
+            testID="discard"
+          />
+          <Button label={t('action.save')} disabled={saving} onPress={() => save()} testID="save" />
+          <TextRoom atLeast={112}>
+            <Button
+              variant="solid"
+              label={t('results.saveAndNext')}
+              disabled={saving}
+              onPress={() => save(scorer)}
+              testID="save-next"
+            />
+          </TextRoom>
+        </View>
       </TextRoom>
       {discarding && (
         <Confirmation
