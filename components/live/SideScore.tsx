@@ -22,6 +22,7 @@ export function SideScore({ side, name }: { side: number; name: string }): React
       <View className={nameAndRatio}>
         <View className={landscape ? '' : 'flex-1'}>
           <FittedText
+            role="heading"
             sizes={tablet ? ['heading', 'body', 'small'] : ['body', 'small', 'caption']}
             lines={1}
             className="text-left"

@@ -16,7 +16,7 @@ export const live: typeof english = {
       title: 'Quitter ce passage ?',
       message: 'Le chrono est en pause, et toutes les balles sont gardées.',
       stay: 'Rester ici',
-      later: 'La finir plus tard',
+      later: 'Le finir plus tard',
       end: 'Terminer et voir le bilan',
     },
     instruction: {
