@@ -1,4 +1,4 @@
-import { button, find, heading, pressEach, startSession } from './support/actions';
+import { button, find, heading, pressEach, startSession, tap } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { launch } from './support/launch';
 import { DEEP } from './support/spots';
@@ -6,13 +6,13 @@ import { DEEP } from './support/spots';
 /** The presses that lead from Home to each screen, and its title. */
 const SCREENS: [presses: string[], title: string][] = [
   [['tab-players'], 'Players'],
-  [['tab-players', 'paste-list'], 'Paste a class list'],
+  [['tab-players', 'paste-list'], 'Paste a class'],
   [['tab-history'], 'History'],
   [['tab-progress'], 'Progress'],
   [['tab-settings'], 'Settings'],
-  [['scorer-rear'], 'Scoring'],
+  [['scorer-rear'], 'Who plays?'],
   [['scorer-exchanges', 'edit-zones'], 'Coefficients'],
-  [['latest-row'], 'Results'],
+  [['latest-row'], 'Where they landed'],
   [['latest-row', 'compare'], 'Compare'],
   [['open-feedback'], 'Send feedback'],
 ];
@@ -22,6 +22,10 @@ const ADDRESSES = {
   '/compare/unknown': 'Nothing here',
   '/setup/tennis': 'Nothing here',
   '/zones/__proto__': 'Nothing here',
+  '/marks/tennis': 'Nothing here',
+  '/marks/rear/unknown': 'Nothing here',
+  '/pupil/unknown': 'Nothing here',
+  '/setup/rear?playerId=unknown': 'Who plays?',
   '/compare/s1?other=unknown': 'No session to compare with',
   '/compare/s1?other=s1': 'No session to compare with',
   '/progress?playerId=unknown&scorer=tennis&view=a&view=b': 'Choose a player',
@@ -61,7 +65,7 @@ test('an unknown or malformed address ends on a screen with a way on', async ({ 
   }
 
   await page.goto('/session/unknown');
-  await button(page, 'Back to Home').tap();
+  await tap(button(page, 'Back to Home'));
   await expect(heading(page, 'Rebond')).toBeVisible();
 });
 

@@ -1,20 +1,56 @@
 import type { Page } from '@playwright/test';
 
 import { seededRandom, type Random } from '@/dev/sample/random';
+import { SCORER_TYPES } from '@/rules/scorers';
+import { defaultSetup } from '@/rules/setup';
 
 import { typePin } from './support/actions';
 import { PHONE, TABLET } from './support/chromium';
 import { visitAnotherApp } from './support/device';
 import { expect, FEEDBACK_URL, test } from './support/fixtures';
-import { launch, PIN } from './support/launch';
+import { launch, PIN, type School } from './support/launch';
 import { DEEP, LEFT, times, TOO_LONG } from './support/spots';
 
-const ACTIONS = 2000;
 const SEED = Number(process.env.WALK_SEED ?? 2026);
 
 const TYPED = ['', ' ', 'Léa', '4 b', '25', '60,5', 'ERASE', 'Iris\nYann', 'W'.repeat(45), '🏓'];
 const SIZES = [PHONE, TABLET, { width: 844, height: 390 }, { width: 320, height: 568 }];
-const SCREENS = 'compare feedback history live players progress session settings setup zones';
+
+const TABLE = ['Zoé', 'Hugo', 'Léa', 'Noah'];
+const players = [
+  ...TABLE.map((name) => ({ name, className: '4B' })),
+  { name: 'Inès', className: '3A' },
+];
+const balls = [DEEP, LEFT, TOO_LONG];
+const match = { balls, opponent: 'Hugo', opponentBalls: balls };
+const series = { mode: 'ratio', ratioLimit: 'balls', goal: 3 } as const;
+
+/** Each starts in another lesson, and must reach these screens and touch these controls. */
+const WALKS: Record<string, { school: School; actions: number; meets: string }> = {
+  'behind a PIN': {
+    school: { pin: PIN, saved: times(6, { balls }) },
+    actions: 2000,
+    meets: 'compare feedback history live players progress session settings setup zones',
+  },
+  'with both players of a table': {
+    school: { players, table: TABLE, settings: { bothPlayers: true }, saved: [match], open: match },
+    actions: 700,
+    meets: 'table-a table-b swap-ends my-table save-next',
+  },
+  'with a series at a table': {
+    school: {
+      players,
+      table: TABLE,
+      open: { ...series, series: 5, balls: times(5, DEEP) },
+      prepare: ({ classes }) =>
+        SCORER_TYPES.forEach((scorer) =>
+          classes.saveSetup('4B', scorer, { ...defaultSetup(scorer), ...series, balls: 5 }),
+        ),
+    },
+    actions: 700,
+    meets: 'table see-result my-table save-next',
+  },
+};
 
 const pick = <T>(items: readonly T[], random: Random) =>
   items[Math.floor(random() * items.length)]!;
@@ -25,7 +61,7 @@ function reachForControl(draws: number[]) {
   const kindOf = (control: HTMLElement) => control.dataset.testid?.replace(/^(tab|key)-.*/, '$1');
   const controls = [
     ...(document.querySelector('[role=dialog]') ?? document).querySelectorAll<HTMLElement>(
-      'button, input, textarea, [role=tab], [aria-checked], [data-testid=table], [data-testid=chart]',
+      'button, input, textarea, [role=tab], [aria-checked], [data-testid=table], [data-testid=table-a], [data-testid=table-b], [data-testid=chart]',
     ),
   ].filter(
     (one) => one.checkVisibility() && !one.closest('[aria-hidden=true], [aria-disabled=true]'),
@@ -38,14 +74,22 @@ function reachForControl(draws: number[]) {
   const box = control.getBoundingClientRect();
   const [x, y] = [box.x + box.width * draws.pop()!, box.y + box.height * draws.pop()!];
   const shielded = !control.contains(document.elementFromPoint(x, y));
-  return { kind, x, y, shielded, takesText: control.matches('input, textarea') };
+  return {
+    kind,
+    x,
+    y,
+    shielded,
+    takesText: control.matches('input, textarea'),
+    takesBalls: control.matches('[data-testid=live] [role=img]'),
+  };
 }
 
-async function touchSomething(page: Page, random: Random) {
-  const control = await page.evaluate(reachForControl, Array.from({ length: 4 }, random));
+async function touch(page: Page, control: ReturnType<typeof reachForControl>, random: Random) {
   if (control.shielded) await page.clock.fastForward(1000);
   if (control.kind === 'key') return typePin(page, PIN);
-  await page.touchscreen.tap(control.x, control.y);
+  // A table takes a whole rally, or no series would ever reach its end.
+  const taps = control.takesBalls ? 1 + Math.floor(random() * 6) : 1;
+  for (const { x, y } of times(taps, control)) await page.touchscreen.tap(x, y);
   if (!control.takesText) return;
   await page.keyboard.press('ControlOrMeta+A');
   await page.keyboard.insertText(pick(TYPED, random));
@@ -61,18 +105,28 @@ const MISHAPS: ((page: Page, random: Random) => Promise<unknown>)[] = [
   (page, random) => page.setViewportSize(pick(SIZES, random)),
 ];
 
-test(`${ACTIONS} random actions from seed ${SEED} raise no error`, async ({ page, complaints }) => {
-  const random = seededRandom(SEED);
-  const visited = new Set<string | undefined>();
-  await page.route(`${FEEDBACK_URL}/feedback`, (route) => route.fulfill({ status: 201 }));
-  await launch(page, '/', { pin: PIN, saved: times(6, { balls: [DEEP, LEFT, TOO_LONG] }) });
+for (const [lesson, { school, actions, meets }] of Object.entries(WALKS)) {
+  test(`${actions} random actions ${lesson} raise no error, from seed ${SEED}`, async ({
+    page,
+    complaints,
+  }) => {
+    const random = seededRandom(SEED);
+    const met = new Set<string | undefined>();
+    await page.route(`${FEEDBACK_URL}/feedback`, (route) => route.fulfill({ status: 201 }));
+    await launch(page, '/', school);
 
-  for (let action = 1; action <= ACTIONS; action++) {
-    await page.locator('h1:visible').first().waitFor();
-    visited.add(new URL(page.url()).pathname.split('/')[1]);
-    await (random() < 0.08 ? pick(MISHAPS, random) : touchSomething)(page, random);
-    expect(complaints, `after action ${action}, at ${page.url()}`).toEqual([]);
-  }
+    for (let action = 1; action <= actions; action++) {
+      await page.locator('h1:visible').first().waitFor();
+      met.add(new URL(page.url()).pathname.split('/')[1]);
+      if (random() < 0.08) await pick(MISHAPS, random)(page, random);
+      else {
+        const control = await page.evaluate(reachForControl, Array.from({ length: 4 }, random));
+        met.add(control.kind);
+        await touch(page, control, random);
+      }
+      expect(complaints, `after action ${action}, at ${page.url()}`).toEqual([]);
+    }
 
-  expect([...visited]).toEqual(expect.arrayContaining(SCREENS.split(' ')));
-});
+    expect([...met]).toEqual(expect.arrayContaining(meets.split(' ')));
+  });
+}

@@ -78,6 +78,26 @@ export async function tapBalls(page: Page, ...spots: Spot[]) {
   }
 }
 
+/** A tap on the table, or the test id of one of Live's buttons. */
+export type Move = Spot | string;
+
+/** Leaves half a second after each button, so that no two presses make a double tap. */
+export async function play(page: Page, ...moves: Move[]) {
+  for (const move of moves) {
+    if (typeof move === 'string') {
+      await press(page, move);
+      await page.clock.fastForward(500);
+    } else await tapBalls(page, move);
+  }
+}
+
+/** Sets a paused bout going, such as the one that `launch` left open. */
+export async function resume(page: Page) {
+  await expect(button(page, 'Resume')).toBeVisible();
+  await page.clock.fastForward(500);
+  await play(page, 'pause');
+}
+
 export async function typePin(page: Page, pin: string) {
   for (const digit of pin) await press(page, `key-${digit}`);
 }

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { advance, end, start } from '@/rules/bout';
+import { classOf } from '@/rules/class-names';
 import { conditionsFor } from '@/rules/classes';
 import { pupilOpponent, scoredSides } from '@/rules/lineup';
 import type { PlayerDraft } from '@/rules/players';
@@ -10,6 +11,7 @@ import type { ImpactKind, ScorerType } from '@/rules/scorers';
 import { defaultSetup, type Setup } from '@/rules/setup';
 import { defaultConfig, type ZoneConfig } from '@/rules/zones';
 import { openServices, type Services } from '@/services/services';
+import type { Settings } from '@/services/settings';
 
 import { seed } from './seed';
 import type { Spot } from './spots';
@@ -51,13 +53,19 @@ export interface School {
   saved?: SavedBout[];
   /** A session that was running when the app was last closed. */
   open?: Bout;
+  /** The names of the pupils at this device's table. */
+  table?: string[];
+  settings?: Partial<Settings>;
   pin?: string;
   prepare?: (services: Services) => unknown;
 }
 
-function planOf({ players }: Services, bout: Bout) {
+const pupilNamed = ({ players }: Services, wanted: string) =>
+  players.state.getState().find(({ name }) => name === wanted)!;
+
+function planOf(services: Services, bout: Bout) {
   const { player = 'Zoé', opponent, scorer = 'rear', balls = [], opponentBalls } = bout;
-  const idOf = (wanted: string) => players.state.getState().find(({ name }) => name === wanted)!.id;
+  const idOf = (name: string) => pupilNamed(services, name).id;
   const lineup = {
     playerId: idOf(player),
     opponent: opponent ? pupilOpponent(idOf(opponent)) : undefined,
@@ -100,15 +108,23 @@ function leaveOpen(services: Services, bout: Bout) {
   live.pause();
 }
 
+function seat(services: Services, names: string[]) {
+  const pupils = names.map((name) => pupilNamed(services, name));
+  const ids = pupils.map(({ id }) => id);
+  services.classes.saveTable(classOf(pupils[0]!), ids);
+}
+
 /** Opens the app at `path` on a device that holds `school`, with a clock that tests can move. */
 export async function launch(page: Page, path = '/', school: School = {}) {
-  const { players = PUPILS, saved = [], open, pin, prepare } = school;
+  const { players = PUPILS, saved = [], open, table, settings, pin, prepare } = school;
   await seed(page, async (device) => {
     const clock = { now: () => NOW, monotonic: () => 0 };
     const services = await openServices({ ...device, clock });
     services.players.add(players);
     for (const [place, bout] of saved.entries()) await save(services, bout, place);
     if (open) leaveOpen(services, open);
+    if (table) seat(services, table);
+    if (settings) services.settings.change(settings);
     if (pin) await services.pin.choose(pin);
     await prepare?.(services);
   });
