@@ -20,11 +20,14 @@ interface SheetProps {
 /** Choices and actions, at the bottom of the screen. */
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const { t } = useWords();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   useTouchPauseOnEnter();
   return (
     <Overlay onDismiss={onClose}>
-      <View className="flex-1 flex-col-reverse" style={{ marginTop: top }}>
+      <View
+        className="flex-1 flex-col-reverse"
+        style={{ marginTop: top, marginRight: right, marginLeft: left }}
+      >
         <View
           className="w-full max-w-reading shrink self-center rounded-t-2xl bg-page"
           style={{ paddingBottom: bottom }}

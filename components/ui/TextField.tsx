@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTouches } from '@/components/touch/touch-context';
 import { fontSizes } from '@/constants/fonts';
 
+import { NoteFocus } from './FormScrollView';
 import { WindowShown } from './Overlay';
 import { Hint, Strong } from './Text';
 import { useTextScale } from './TextScale';
@@ -36,6 +37,7 @@ export function TextField({
   const input = useRef<TextInput>(null);
   const scale = useTextScale();
   const { noteActivity } = useTouches();
+  const noteFocus = use(NoteFocus);
   // Android opens no keyboard for a field whose window is not yet showing.
   const takesFocus = use(WindowShown) && autoFocus;
   const remark = error ?? warning;
@@ -60,6 +62,7 @@ export function TextField({
         autoCorrect={false}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         onChange={noteActivity}
+        onFocus={() => noteFocus(input.current)}
         className={inputStyle({ invalid: !!error, multiline: !!props.multiline })}
         {...props}
       />
