@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { FeedbackRefused } from '@/services/ports';
-import type { Services } from '@/services/services';
 
-import { killAndRelaunch, launch, visitAnotherApp } from './support/app';
-import { fill, openTab, press, wait } from './support/user';
+import { killAndRelaunch, launch, visitAnotherApp, type Preparation } from './support/app';
+import { PIN, withPin } from './support/school';
+import { fill, isLocked, openTab, press, typePin, wait } from './support/user';
 
-async function openSettings(prepare?: (services: Services) => unknown) {
+async function openSettings(prepare?: Preparation) {
   const device = await launch(prepare);
   await openTab('settings');
   return device;
@@ -31,15 +31,10 @@ describe('the language', () => {
 });
 
 describe('the PIN', () => {
-  const PIN = '2468';
-  const withPin = ({ pin }: Services) => pin.choose(PIN);
-  const type = (digits: string) => press(...digits);
-  const isLocked = () => screen.queryByText('Forgot the PIN?') !== null;
-
   test('once set, guards Settings and the zone editor', async () => {
     await openSettings();
     await press('Set a PIN');
-    await type(PIN + PIN);
+    await typePin(PIN + PIN);
     await press('I have written it down');
     await openTab('home');
     await openTab('settings');
@@ -47,13 +42,13 @@ describe('the PIN', () => {
     await openTab('home');
     await press(/Rear zone/, 'Edit zones');
     expect(screen.queryByText('Depth')).toBeNull();
-    await type(PIN);
+    await typePin(PIN);
     expect(screen.getByText('Depth')).toBeVisible();
   });
 
   test('locks again in the background', async () => {
     const device = await openSettings(withPin);
-    await type(PIN);
+    await typePin(PIN);
     expect(isLocked()).toBe(false);
     await visitAnotherApp(device, 1);
     expect(isLocked()).toBe(true);
@@ -61,13 +56,13 @@ describe('the PIN', () => {
 
   test('five wrong tries start a wait that a restart does not end', async () => {
     const device = await openSettings(withPin);
-    await type('1111'.repeat(5));
+    await typePin('1111'.repeat(5));
     await killAndRelaunch(device);
     await openTab('settings');
     expect(screen.getByRole('alert')).toHaveTextContent(/Too many wrong tries/);
     expect(screen.getByRole('button', { name: '2' })).toBeDisabled();
     await wait(30_000);
-    await type(PIN);
+    await typePin(PIN);
     expect(isLocked()).toBe(false);
   });
 
@@ -85,21 +80,21 @@ describe('the PIN', () => {
 
   test('once changed, comes with a new code and refuses the old digits', async () => {
     const device = await openSettings(withPin);
-    await type(PIN);
+    await typePin(PIN);
     await press('Change PIN');
-    await type('1357'.repeat(2));
+    await typePin('1357'.repeat(2));
     expect(screen.getByTestId('recovery-code')).toHaveTextContent(/^\d{4} \d{4} \d{4}$/);
     await press('I have written it down');
     await visitAnotherApp(device, 1);
-    await type(PIN);
+    await typePin(PIN);
     expect(screen.getByRole('alert')).toHaveTextContent('Wrong PIN. Try again.');
-    await type('1357');
+    await typePin('1357');
     expect(isLocked()).toBe(false);
   });
 
   test('once removed, guards nothing', async () => {
     const device = await openSettings(withPin);
-    await type(PIN);
+    await typePin(PIN);
     await press('Remove PIN', 'Remove PIN');
     await killAndRelaunch(device);
     await openTab('settings');
@@ -110,8 +105,8 @@ describe('the PIN', () => {
     const { secrets } = await openSettings();
     jest.spyOn(secrets, 'set').mockRejectedValue(new Error('No keystore'));
     await press('Set a PIN');
-    await type(PIN + PIN);
-    expect(screen.getByRole('alert')).toHaveTextContent(/secure store refused the PIN/);
+    await typePin(PIN + PIN);
+    expect(screen.getByRole('alert')).toHaveTextContent(/The PIN could not be stored/);
     await press('Cancel');
     expect(screen.getByText('Set a PIN')).toBeVisible();
   });
@@ -119,7 +114,7 @@ describe('the PIN', () => {
   test('points to the recovery code when the secure store cannot be read', async () => {
     const { secrets } = await openSettings(withPin);
     jest.spyOn(secrets, 'get').mockRejectedValue(new Error('No keystore'));
-    await type(PIN);
+    await typePin(PIN);
     expect(screen.getByRole('alert')).toHaveTextContent(/use your recovery code/);
     expect(isLocked()).toBe(true);
   });
@@ -144,10 +139,10 @@ describe('feedback', () => {
 
   test('shows a refusal, and can be tried again', async () => {
     const feedbackSender = { send: jest.fn().mockResolvedValue('sent') };
-    feedbackSender.send.mockRejectedValueOnce(new FeedbackRefused('403 Forbidden'));
+    feedbackSender.send.mockRejectedValueOnce(new FeedbackRefused(403));
     await launch(undefined, { feedbackSender });
     await send('Thank you');
-    expect(screen.getByText('The server refused it: 403 Forbidden')).toBeVisible();
+    expect(screen.getByText('The server refused it (error 403).')).toBeVisible();
     await press('Try again');
     expect(screen.getByText('Sent')).toBeVisible();
   });

@@ -1,18 +1,37 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View, type MeasureOnSuccessCallback } from 'react-native';
 
+import type { ScreenBox } from '@/components/touch/screen-box';
 import type { Point } from '@/rules/table';
 
-// Jest lays nothing out. Here the table is drawn at two points a centimetre, buttons below it.
+// Jest lays nothing out. Here a half is drawn at two points a centimetre, with the rest beside it.
 const DIAGRAM = { left: 10, top: 200, width: 381, height: 350 };
-const SURFACE = { left: 48, top: 238, width: 305, height: 274 };
-const PLACES: Record<string, typeof DIAGRAM> = {
-  clock: { left: 10, top: 100, width: 381, height: 60 },
+const MARGIN = 38;
+const SURFACE = { width: 305, height: 274 };
+const BESIDE_THE_TABLE = [
+  'clock',
+  'kind-landed',
+  'kind-out',
+  'kind-winner',
+  'kind-smashWon',
+  'kind-smashLost',
+  'undo',
+  'pause',
+  'see-result',
+  'end',
+  'swap-ends',
+  'handle-left',
+  'handle-right',
+  'handle-rear',
+];
+const PLACES: Record<string, ScreenBox> = {
   table: DIAGRAM,
   'zone-table': DIAGRAM,
-  'kind-out': { left: 210, top: 600, width: 180, height: 56 },
-  undo: { left: 10, top: 670, width: 180, height: 48 },
-  pause: { left: 210, top: 670, width: 180, height: 48 },
+  'table-a': DIAGRAM,
+  'table-b': { ...DIAGRAM, top: DIAGRAM.top + DIAGRAM.height },
+  ...Object.fromEntries(
+    BESIDE_THE_TABLE.map((id, row) => [id, { left: 500, top: 60 * row, width: 180, height: 48 }]),
+  ),
 };
 
 type Props = { testID?: string; children?: ReactNode };
@@ -49,8 +68,12 @@ export function middleOf(testID: string): Spot {
   return { testID, pageX: left + width / 2, pageY: top + height / 2 };
 }
 
-export const onTable = ({ x, y }: Point): Spot => ({
-  testID: 'table',
-  pageX: SURFACE.left + x * SURFACE.width,
-  pageY: SURFACE.top + (1 - y) * SURFACE.height,
-});
+/** As on a half whose net is at the bottom. */
+export function onTable({ x, y }: Point, testID = 'table'): Spot {
+  const { left, top } = PLACES[testID]!;
+  return {
+    testID,
+    pageX: left + MARGIN + x * SURFACE.width,
+    pageY: top + MARGIN + (1 - y) * SURFACE.height,
+  };
+}

@@ -1,9 +1,14 @@
 import { act, fireEvent, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
-import { DOUBLE_TAP_MS } from '@/constants/timing';
+import { DOUBLE_TAP_MS } from '@/components/touch/timing';
+
+export type Element = ReturnType<typeof screen.getByTestId>;
 
 const CONTROLS = /^(button|radio|switch|checkbox|tab)$/;
+const ROOM = { width: 380, height: 380 };
+
+let touches = 0;
 
 export const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -11,31 +16,52 @@ export const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms))
 export async function settle() {
   await wait(DOUBLE_TAP_MS);
   for (const view of screen.queryAllByTestId(/^(table-room|chart)$/))
-    fireEvent(view, 'layout', { nativeEvent: { layout: { width: 380, height: 380 } } });
+    fireEvent(view, 'layout', { nativeEvent: { layout: ROOM } });
 }
 
-/** A dialog covers the screen. The role query's own `name` option is several times slower. */
+function controlAround(view: Element | null): Element | undefined {
+  if (!view) return undefined;
+  const isControl = typeof view.type === 'string' && CONTROLS.test(view.props.role);
+  return isControl ? view : controlAround(view.parent);
+}
+
+/** A dialog covers the screen. A query by role and name would be several times slower. */
 function controlNamed(name: string | RegExp) {
   const inReach = within(screen.UNSAFE_queryByType(Modal) ?? screen.root);
-  const control = inReach.getAllByRole(CONTROLS).find((candidate) => {
-    const { queryAllByText, queryAllByLabelText } = within(candidate);
-    return [queryAllByText, queryAllByLabelText].some((query) => query(name, { hidden: true })[0]);
-  });
-  if (!control) throw new Error(`No control is named ${name}`);
-  return control;
-}
-
-export async function press(...names: (string | RegExp)[]) {
-  for (const name of names) {
-    await fireEventAsync.press(controlNamed(name));
-    await settle();
+  for (const query of [inReach.queryAllByText, inReach.queryAllByLabelText]) {
+    const control = query(name).map(controlAround).find(Boolean);
+    if (control) return control;
   }
+  throw new Error(`No control is named ${name}`);
 }
 
-export async function openTab(tab: 'home' | 'players' | 'history' | 'progress' | 'settings') {
-  await fireEventAsync.press(screen.getByTestId(`tab-${tab}`));
+async function touch(control: Element) {
+  touches += 1;
+  await fireEventAsync.press(control);
   await settle();
 }
 
+/** For ordinary buttons. Those on Live take fingers. */
+export async function press(...names: (string | RegExp)[]) {
+  for (const name of names) await touch(controlNamed(name));
+}
+
+export const openTab = (tab: 'home' | 'players' | 'history' | 'progress' | 'settings') =>
+  touch(screen.getByTestId(`tab-${tab}`));
+
 export const fill = (label: string, text: string) =>
   fireEventAsync.changeText(screen.getByLabelText(label), text);
+
+export async function typePin(digits: string) {
+  for (const digit of digits) await fireEventAsync.press(screen.getByTestId(`key-${digit}`));
+  await settle();
+}
+
+export const isLocked = () => screen.queryByTestId('forgot-pin') !== null;
+
+/** Typing, and the digits of a PIN, are not counted. */
+export async function touchesFor(job: () => Promise<unknown>) {
+  const before = touches;
+  await job();
+  return touches - before;
+}
