@@ -21,14 +21,23 @@ import { SCORERS, type ScorerType } from '@/rules/scorers';
 interface ThresholdsFormProps {
   className: string;
   scorer: ScorerType;
+  /** Nothing until a field is changed. */
+  draft?: string[];
+  onType: (draft: string[]) => void;
   onClose: () => void;
 }
 
-export function ThresholdsForm({ className, scorer, onClose }: ThresholdsFormProps): ReactElement {
+export function ThresholdsForm({
+  className,
+  scorer,
+  draft,
+  onType,
+  onClose,
+}: ThresholdsFormProps): ReactElement {
   const { t, format } = useWords();
   const { classes } = useServices();
   const current = useDrillsOf(className)(scorer).thresholds;
-  const [typed, setTyped] = useState(current?.map(format.number) ?? ['', '', '']);
+  const typed = draft ?? current?.map(format.number) ?? ['', '', ''];
   const [submitted, setSubmitted] = useState(false);
   const values = typed.map(readThreshold);
 
@@ -60,7 +69,7 @@ export function ThresholdsForm({ className, scorer, onClose }: ThresholdsFormPro
             value={typed[index]}
             error={fault && t(`levels.fault.${fault}`)}
             onChangeText={(text) =>
-              setTyped(typed.map((old, place) => (place === index ? text : old)))
+              onType(typed.map((old, place) => (place === index ? text : old)))
             }
             testID={`threshold-${level}`}
           />

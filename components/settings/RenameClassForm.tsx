@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ClassField } from '@/components/players/ClassField';
 import { FormDialog } from '@/components/shared/FormDialog';
@@ -10,13 +10,20 @@ import { classFault, classNames, matchClass } from '@/rules/class-names';
 interface RenameClassFormProps {
   title: string;
   current: string;
+  typed: string;
+  onType: (typed: string) => void;
   onClose: () => void;
 }
 
-export function RenameClassForm({ title, current, onClose }: RenameClassFormProps): ReactElement {
+export function RenameClassForm({
+  title,
+  current,
+  typed,
+  onType,
+  onClose,
+}: RenameClassFormProps): ReactElement {
   const { t } = useWords();
   const { renameClass } = useServices();
-  const [typed, setTyped] = useState(current);
   const others = classNames(useAllPlayers()).filter((name) => name !== current);
   const name = classFault(typed) ? undefined : matchClass(typed, others);
   const merges = others.some((other) => other === name);
@@ -43,7 +50,7 @@ export function RenameClassForm({ title, current, onClose }: RenameClassFormProp
         label={t('classes.newName')}
         value={typed}
         warning={merges ? t('classes.willMerge', { name }) : undefined}
-        onChangeText={setTyped}
+        onChangeText={onType}
         onSubmitEditing={submit}
         testID="class-name"
       />
