@@ -59,6 +59,7 @@ interface FirstStepsProps {
 /** What a teacher does before the first lesson. It goes once all is done, or when it is hidden. */
 export function FirstSteps({ onAddClass, onSetZones }: FirstStepsProps): ReactElement {
   const { t } = useWords();
+  const { lock } = useServices().pin;
   const [hidden, setHidden] = useSetting('checklistHidden');
   const [asking, ask] = useState<'scorer' | 'pin'>();
   const count = useActivePlayers().length;
@@ -70,6 +71,12 @@ export function FirstSteps({ onAddClass, onSetZones }: FirstStepsProps): ReactEl
   const next = steps.find(({ done }) => !done);
   // Hiding the list moves a scorer under the finger.
   useTouchPauseOnExit(String(hidden));
+
+  // Pupils take the device on Home, so it must not stay unlocked there.
+  function closePinDialog(): void {
+    ask(undefined);
+    lock.close();
+  }
 
   return (
     <>
@@ -104,7 +111,7 @@ export function FirstSteps({ onAddClass, onSetZones }: FirstStepsProps): ReactEl
           onClose={() => ask(undefined)}
         />
       )}
-      {asking === 'pin' && <ChoosePin onClose={() => ask(undefined)} />}
+      {asking === 'pin' && <ChoosePin onClose={closePinDialog} />}
     </>
   );
 }
