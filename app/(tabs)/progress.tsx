@@ -12,17 +12,19 @@ import { EmptyMessage } from '@/components/shared/EmptyMessage';
 import { PlayButton } from '@/components/shared/PlayButton';
 import { Segments } from '@/components/ui/Segments';
 import { useClassInView } from '@/hooks/useClasses';
-import { useAllPlayers, usePlayer } from '@/hooks/usePlayers';
+import { useAllPlayers } from '@/hooks/usePlayers';
+import { useShownPupil } from '@/hooks/useShownPupil';
 import { useWords } from '@/hooks/useWords';
 import { joinDetails } from '@/i18n/formats';
+import type { Player } from '@/rules/players';
 
 const VIEWS = ['pupil', 'class'] as const;
 
 function PupilView({
+  player,
   navigation: { navigate, setParams },
   route: { params = {} },
-}: TabScreen<'Progress'>): ReactElement {
-  const player = usePlayer(params.playerId);
+}: TabScreen<'Progress'> & { player?: Player }): ReactElement {
   return (
     <ScrollBody>
       <PupilChoice
@@ -46,6 +48,9 @@ export function ProgressTab(screen: TabScreen<'Progress'>): ReactElement {
   const { t } = useWords();
   const { navigate, setParams } = screen.navigation;
   const { className } = useClassInView();
+  const player = useShownPupil(screen.route.params?.playerId, () =>
+    setParams({ playerId: undefined }),
+  );
   const ofClass = screen.route.params?.view === 'class';
 
   if (useAllPlayers().length === 0) {
@@ -95,7 +100,7 @@ export function ProgressTab(screen: TabScreen<'Progress'>): ReactElement {
           />
         </GuardedBody>
       ) : (
-        <PupilView {...screen} />
+        <PupilView player={player} {...screen} />
       )}
     </Screen>
   );
