@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { NotFound } from '@/app/not-found';
 import type { StackScreen } from '@/app/routes';
@@ -9,6 +9,7 @@ import { ClassRanking } from '@/components/marks/ClassRanking';
 import { GuardedScreen } from '@/components/pin/Guarded';
 import { PlacementSummary } from '@/components/progress/PlacementSummary';
 import { useClassInView } from '@/hooks/useClasses';
+import { useLeaveWhenGone } from '@/hooks/useLeaveWhenGone';
 import { useMarks } from '@/hooks/useMarks';
 import { useWords } from '@/hooks/useWords';
 import { joinDetails } from '@/i18n/formats';
@@ -18,14 +19,15 @@ import { asScorer } from '@/rules/scorers';
 export function MarkColumnScreen({
   route: { params },
   navigation,
-}: StackScreen<'MarkColumn'>): ReactElement {
+}: StackScreen<'MarkColumn'>): ReactNode {
   const { t, say } = useWords();
   const { className } = useClassInView();
   const { columnOf } = useMarks(className);
   const scorer = asScorer(params.scorer);
   const column = scorer && columnOf(scorer, params);
   const target = column?.targets.get(column.target);
-  if (!column || !target) return <NotFound />;
+  const justEmptied = useLeaveWhenGone(target !== undefined);
+  if (!column || !target) return !justEmptied && <NotFound />;
 
   return (
     <GuardedScreen

@@ -11,7 +11,7 @@ import { TextScale } from '@/components/ui/TextScale';
 import { useMarks } from '@/hooks/useMarks';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useWords } from '@/hooks/useWords';
-import type { Day } from '@/rules/days';
+import { startedOn, type Day } from '@/rules/days';
 import type { MarkScope } from '@/rules/marks';
 import { SCORER_TYPES, type ScorerType } from '@/rules/scorers';
 
@@ -43,9 +43,11 @@ export function MarkSheet({
   const { t } = useWords();
   const { wide } = useScreenShape();
   const { pupils, sessions, columnOf } = useMarks(className);
-  const [day, setDay] = useState<Day>();
+  const [wantedDay, setDay] = useState<Day>();
   const [targets, setTargets] = useState<Partial<Record<ScorerType, string>>>({});
 
+  // The chosen day's sessions may have been deleted since.
+  const day = wantedDay && startedOn(wantedDay, sessions).length > 0 ? wantedDay : undefined;
   const columns = SCORER_TYPES.map((scorer) =>
     columnOf(scorer, { day, target: targets[scorer] }),
   ).filter(({ marks }) => marks.size > 0);
