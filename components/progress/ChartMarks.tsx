@@ -46,17 +46,28 @@ export function SettingsRule({ x, from, to }: SettingsRuleProps): ReactElement {
   );
 }
 
-export function TrendLine({ through }: { through: readonly Point[] }): ReactElement {
-  const path = through.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x} ${y}`).join('');
+const LINE = {
+  fill: 'none',
+  stroke: colors.primary.DEFAULT,
+  strokeLinejoin: 'round',
+  strokeLinecap: 'round',
+} as const;
+
+interface TrendLineProps {
+  through: readonly (Point & { counted: boolean })[];
+}
+
+/** Solid between the sessions that count only, so that a short one does not read as a fall. */
+export function TrendLine({ through }: TrendLineProps): ReactElement {
+  const whole = through.map(({ x, y }, index) => `${index > 0 ? 'L' : 'M'}${x} ${y}`);
+  const solid = through.map(
+    ({ x, y, counted }, index) => `${counted && through[index - 1]?.counted ? 'L' : 'M'}${x} ${y}`,
+  );
   return (
-    <Path
-      d={path}
-      fill="none"
-      stroke={colors.primary.DEFAULT}
-      strokeWidth={2}
-      strokeLinejoin="round"
-      strokeLinecap="round"
-    />
+    <>
+      <Path {...LINE} d={whole.join('')} strokeDasharray="1 4" />
+      <Path {...LINE} d={solid.join('')} strokeWidth={2} testID="counted-line" />
+    </>
   );
 }
 

@@ -26,7 +26,12 @@ export interface ChartData {
 function Plot({ points, metric, leftOut, width }: ChartData & { width: number }): ReactElement {
   const { format } = useWords();
   const { ticks, slot, x, y } = chartScale(points, metric, width);
-  const placed = points.map((point, index) => ({ ...point, x: x(index), y: y(point.value ?? 0) }));
+  const placed = points.map((point, index) => ({
+    ...point,
+    x: x(index),
+    y: y(point.value ?? 0),
+    counted: !leftOut.has(point.session),
+  }));
   const plotted = placed.filter(({ value }) => value !== undefined);
   // Counted from the end, so that the latest point always has its date.
   const datedEvery = Math.ceil((DATE_WIDTH * 1.4) / slot);
@@ -58,14 +63,14 @@ function Plot({ points, metric, leftOut, width }: ChartData & { width: number })
           <SettingsRule key={session.id} x={at.x - slot / 2} from={PLOT.top} to={PLOT.bottom} />
         ))}
       <TrendLine through={plotted.filter(({ onLine }) => onLine)} />
-      {plotted.map(({ session, onLine, value = 0, ...at }) => (
+      {plotted.map(({ session, onLine, counted, value = 0, ...at }) => (
         <G key={session.id} testID={onLine ? 'chart-point' : 'chart-point-hollow'}>
           <SessionDot
             x={at.x}
             y={at.y}
-            radius={clamp(slot / 3, onLine && !leftOut.has(session) ? 1.5 : 3, 4.5)}
+            radius={clamp(slot / 3, onLine && counted ? 1.5 : 3, 4.5)}
             hollow={!onLine}
-            square={leftOut.has(session)}
+            square={!counted}
           />
           {slot >= VALUE_WIDTH && (
             <ChartLabel strong={onLine} x={at.x} y={at.y - 10}>
