@@ -11,16 +11,18 @@ import { EmptyMessage } from '@/components/shared/EmptyMessage';
 import { Picker } from '@/components/shared/Picker';
 import { RowGroupSlice } from '@/components/shared/RowGroup';
 import { Button } from '@/components/ui/Button';
+import { useToast } from '@/components/ui/Toast';
 import { useClassInView } from '@/hooks/useClasses';
 import { useActivePlayers } from '@/hooks/usePlayers';
 import { useSessions } from '@/hooks/useSessions';
 import { useWords } from '@/hooks/useWords';
 import { classOf } from '@/rules/class-names';
 import { groupBy } from '@/rules/collections';
-import { sortedByName } from '@/rules/players';
+import { sortedByName, type Player } from '@/rules/players';
 
 export function PlayersTab({ navigation }: TabScreen<'Players'>): ReactElement {
   const { t, say } = useWords();
+  const toast = useToast();
   const players = useActivePlayers();
   const sessions = useSessions();
   const { classes } = useClassInView();
@@ -33,6 +35,11 @@ export function PlayersTab({ navigation }: TabScreen<'Players'>): ReactElement {
     [players, filter],
   );
   const sessionsByPlayer = useMemo(() => groupBy(sessions, ({ playerId }) => playerId), [sessions]);
+
+  function showAdded(player: Player): void {
+    toast({ message: t('players.added', { name: player.name }) });
+    if (filter !== undefined) setFilter(classOf(player));
+  }
 
   function pasteList(): void {
     // A filter left on would hide the class that is about to be added.
@@ -105,11 +112,7 @@ export function PlayersTab({ navigation }: TabScreen<'Players'>): ReactElement {
         }
       />
       {adding && (
-        <PlayerForm
-          suggestedClass={filter}
-          onAdded={(added) => filter !== undefined && setFilter(classOf(added))}
-          onClose={() => setAdding(false)}
-        />
+        <PlayerForm suggestedClass={filter} onAdded={showAdded} onClose={() => setAdding(false)} />
       )}
     </Screen>
   );

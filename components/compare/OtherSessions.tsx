@@ -35,7 +35,11 @@ export function OtherSessions({ session, onChoose }: OtherSessionsProps): ReactE
       ListHeaderComponent={
         <View className="gap-2 pb-3">
           <Hint>{t('compare.choose')}</Hint>
-          <PlayerPicker label={say.player(player)} current={player} onChoose={setPlayerId} />
+          <PlayerPicker
+            label={joinDetails(say.player(player), player?.className)}
+            current={player}
+            onChoose={setPlayerId}
+          />
         </View>
       }
       ListEmptyComponent={

@@ -17,6 +17,7 @@ export const players = {
       title: 'No players yet — add one',
       message: 'Type one name, or paste a whole class at once.',
     },
+    added: 'Added: {{name}}',
     deleted: 'Deleted: {{name}}',
     deletedOnes: 'Deleted players',
     restore: 'Restore',

@@ -19,6 +19,7 @@ export const players: typeof english = {
       title: 'Aucun élève — ajoutez-en un',
       message: 'Saisissez un nom, ou collez toute une classe d’un coup.',
     },
+    added: 'Élève ajouté : {{name}}',
     deleted: 'Élève supprimé : {{name}}',
     deletedOnes: 'Élèves supprimés',
     restore: 'Rétablir',
