@@ -9,7 +9,7 @@ export const feedback = {
     past: 'Your messages',
     tryAgain: 'Try again',
     notSetUp: 'Sending is not set up in this version. Messages stay queued on this device.',
-    queueFull: '{{max}} messages are still waiting. Go online to send them first.',
+    queueFull: '{{max}} messages are still waiting. Send or remove one first.',
     stage: {
       sent: 'Sent',
       sending: 'Sending…',

@@ -12,7 +12,7 @@ export const feedback: typeof english = {
     tryAgain: 'Réessayer',
     notSetUp:
       'L’envoi n’est pas configuré dans cette version. Les messages attendent sur cet appareil.',
-    queueFull: '{{max}} messages attendent encore. Connectez-vous d’abord pour les envoyer.',
+    queueFull: '{{max}} messages attendent encore. Il faut d’abord en envoyer ou en retirer un.',
     stage: {
       sent: 'Envoyé',
       sending: 'Envoi…',
