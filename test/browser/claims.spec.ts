@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import { button, expectToRead, find, press, pressEach, tap, text, tile } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { launch } from './support/launch';
+import { row } from './support/rows';
+import { hitsOutOf } from './support/scores';
 import { DEEP, MIDDLE, times } from './support/spots';
 
 const personalBest = (page: Page) => text(page, 'Personal best');

@@ -73,6 +73,7 @@ describe('plurals', () => {
     ['count.balls', 2, '2 balls', '2 balles'],
     ['count.points', 1.5, 'N pts', 'N pt'],
     ['count.points', 2.5, 'N pts', 'N pts'],
+    ['count.percentagePoints', 25, 'N percentage points', 'N points de pourcentage'],
   ])('of %s give %p as %p and %p', (key, count, english, french) => {
     const values = { count, value: 'N' };
     expect([inEnglish(key, values), inFrench(key, values)]).toEqual([english, french]);
@@ -88,12 +89,17 @@ describe('formats', () => {
     ['ratio', 28.8, '28.8\u00a0%', '28,8\u00a0%'],
     ['ratio', 0, '0.0\u00a0%', '0,0\u00a0%'],
     ['percent', 30, '30\u00a0%', '30\u00a0%'],
+    ['percent', 33.33, '33.33\u00a0%', '33,33\u00a0%'],
     ['number', 7.5, '7.5', '7,5'],
     ['signed', 6, '+6', '+6'],
     ['signed', -2.5, '−2.5', '−2,5'],
     ['signed', 0, '0', '0'],
     ['clock', 9, '0:09', '0:09'],
     ['clock', 1200, '20:00', '20:00'],
+    ['clock', 3600, '1:00:00', '1:00:00'],
+    ['clock', 10770, '2:59:30', '2:59:30'],
+    ['minutes', 240, '4\u00a0min', '4\u00a0min'],
+    ['minutes', 210, '3\u00a0min\u00a030', '3\u00a0min\u00a030'],
   ] as const)('write the %s %p as %p and %p', (name, value, english, french) => {
     expect(inBoth((formats) => formats[name](value))).toEqual([english, french]);
   });

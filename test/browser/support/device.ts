@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 async function setVisibility(page: Page, state: DocumentVisibilityState) {
   await page.evaluate((value) => {
@@ -50,3 +50,7 @@ export const storedValues = (page: Page) =>
   });
 
 export const storedText = async (page: Page) => JSON.stringify(await storedValues(page));
+
+/** The screen changes before the store does, so a test waits for this before it restarts the app. */
+export const untilStored = (page: Page, words: string) =>
+  expect.poll(async () => Object.values(await storedValues(page)).join('\n')).toContain(words);
