@@ -1,8 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
-import { completePage } from './complete-page';
-import { writeServiceWorker } from './service-worker';
+import { nameWorkerInPage, writeServiceWorker } from './service-worker';
 
 /** Exports the web app and makes it work offline. It takes the options of `expo export`. */
 async function buildWeb(args: string[]): Promise<void> {
@@ -13,7 +12,7 @@ async function buildWeb(args: string[]): Promise<void> {
 
   const options = { 'output-dir': { type: 'string', default: 'dist' } } as const;
   const folder = String(parseArgs({ args, options, strict: false }).values['output-dir']);
-  completePage(folder);
+  nameWorkerInPage(folder);
   await writeServiceWorker(folder);
 }
 

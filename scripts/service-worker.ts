@@ -1,12 +1,19 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { generateSW, type ManifestTransform } from 'workbox-build';
 
-export const WORKER_FILE = 'sw.js';
+const WORKER_FILE = 'sw.js';
 
 const integrityOf = (file: string): string =>
   `sha256-${createHash('sha256').update(readFileSync(file)).digest('base64')}`;
+
+/** The app registers a worker only where its page names one, so never from a development server. */
+export function nameWorkerInPage(folder: string): void {
+  const page = join(folder, 'index.html');
+  const tag = `<meta name="service-worker" content="/${WORKER_FILE}">`;
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${tag}</head>`));
+}
 
 /** A new version waits until every tab has closed, so it never meets an open session. */
 export async function writeServiceWorker(folder: string): Promise<void> {
