@@ -91,7 +91,7 @@ describe('a thumb that holds the tablet', () => {
 
 describe('a double tap', () => {
   test('on Won, after a tap, is one smash', async () => {
-    await startSession(/Smashes/);
+    await startSession('smash');
     await tap(MIDDLE);
     await doubleTap(WON);
     expectLatestBall('Ball 1: smash won');

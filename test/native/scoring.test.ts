@@ -27,6 +27,11 @@ import { openTab, press, wait } from './support/user';
 const FOUR_MINUTES = 240_000;
 
 describe('a whole session', () => {
+  async function setUp(scorer: RegExp) {
+    await launch(withZoe);
+    await press(scorer, 'Zoé', 'Start: Zoé');
+  }
+
   async function expectToSave(result: { score: string; ratio: string; inHistory: RegExp }) {
     await tap(END);
     expect(screen.getByTestId('result-score')).toHaveTextContent(result.score);
@@ -37,25 +42,25 @@ describe('a whole session', () => {
   }
 
   test('Rear zone gives the bonus for long balls, 1 for others and 0 for outs', async () => {
-    await startSession(/Rear zone/);
+    await setUp(/Rear zone/);
     await tap(DEEP, DEEP, MIDDLE, MARGIN);
     await expectToSave({ score: '7', ratio: '50.0 %', inHistory: /Zoé.*7 pts/ });
   });
 
   test('Side zones gives the bonus on both sides', async () => {
-    await startSession(/Side zones/);
+    await setUp(/Side zones/);
     await tap(LEFT, RIGHT, MIDDLE);
     await expectToSave({ score: '7', ratio: '66.7 %', inHistory: /Side.*7 pts/ });
   });
 
   test("Exchanges multiplies the zone's bonus by the ball's coefficient", async () => {
-    await startSession(/Exchanges/);
+    await setUp(/Exchanges/);
     await tap(MIDDLE, DEEP, WINNER);
     await expectToSave({ score: '7', ratio: '50.0 %', inHistory: /Exchanges.*7 pts/ });
   });
 
   test('Smashes counts those won and those lost', async () => {
-    await startSession(/Smashes/);
+    await setUp(/Smashes/);
     for (const verdict of [WON, WON, WON, LOST]) await tap(MIDDLE, verdict);
     await expectToSave({ score: '4', ratio: '75.0 %', inHistory: /4 smashes/ });
   });
@@ -73,14 +78,14 @@ describe('a kind button', () => {
   });
 
   test('Lost, after Undo, leaves the earlier smash won', async () => {
-    await startSession(/Smashes/);
+    await startSession('smash');
     await tap(MIDDLE, MIDDLE, UNDO, LOST);
     expectLatestBall('Ball 2: smash lost');
     expect(screen.getByTestId('ratio')).toHaveTextContent('50.0 %');
   });
 
   test('Winning point makes an edge ball of a tap just past the end line', async () => {
-    await startSession(/Exchanges/);
+    await startSession('exchanges');
     await tap(onTable({ x: 0.5, y: 1.03 }), WINNER);
     expectLatestBall('Ball 1: winning point');
     expect(screen.getByTestId('score')).toHaveTextContent('6');

@@ -5,7 +5,8 @@ import type { Services } from '@/services/services';
 import { lasting, planOf } from '@/test/unit/support/play';
 
 import { launch } from './app';
-import { press } from './user';
+import { tap } from './fingers';
+import { PAUSE } from './spots';
 
 export const PIN = '2468';
 
@@ -25,10 +26,14 @@ export async function play(
   await live.save();
 }
 
-/** From a fresh launch to Zoé's running clock. */
-export async function startSession(scorer = /Rear zone/) {
-  const device = await launch(withZoe);
-  await press(scorer, 'Zoé', 'Start: Zoé');
+/** The short way to Zoé's running clock: a session left open at its start is resumed. */
+export async function startSession(scorer: ScorerType = 'rear') {
+  const device = await launch((services) => {
+    const [zoe] = withZoe(services);
+    services.live.start(planOf(scorer), [{ playerId: zoe!.id }]);
+    services.live.pause();
+  });
+  await tap(PAUSE);
   return device;
 }
 
