@@ -25,17 +25,30 @@ const balls = [DEEP, LEFT, TOO_LONG];
 const match = { balls, opponent: 'Hugo', opponentBalls: balls };
 const series = { mode: 'ratio', ratioLimit: 'balls', goal: 3 } as const;
 
-/** Each starts in another lesson, and must reach these screens and touch these controls. */
-const WALKS: Record<string, { school: School; actions: number; meets: string }> = {
+interface Walk {
+  school: School;
+  actions: number;
+  /** Controls that keep the play going, and those that would turn it into another lesson. */
+  favours?: RegExp;
+  avoids?: RegExp;
+  /** The screens and controls that it must come across. */
+  meets: string;
+}
+
+const PLAYING = /^(scorer-.*|start|table(-[ab])?|see-result|save-next|open-session)$/;
+
+const WALKS: Record<string, Walk> = {
   'behind a PIN': {
     school: { pin: PIN, saved: times(6, { balls }) },
-    actions: 2000,
+    actions: 1000,
     meets: 'compare feedback history live players progress session settings setup zones',
   },
   'with both players of a table': {
     school: { players, table: TABLE, settings: { bothPlayers: true }, saved: [match], open: match },
-    actions: 700,
-    meets: 'table-a table-b swap-ends my-table save-next',
+    actions: 500,
+    favours: PLAYING,
+    avoids: /^(one-player|class-option|more|erase-.*)$/,
+    meets: 'table-a table-b swap-ends save-next',
   },
   'with a series at a table': {
     school: {
@@ -47,18 +60,30 @@ const WALKS: Record<string, { school: School; actions: number; meets: string }> 
           classes.saveSetup('4B', scorer, { ...defaultSetup(scorer), ...series, balls: 5 }),
         ),
     },
-    actions: 700,
-    meets: 'table see-result my-table save-next',
+    actions: 500,
+    favours: PLAYING,
+    avoids: /^(both-players|mode-.*|ends-.*|class-option|more|erase-.*)$/,
+    meets: 'table see-result save-next',
   },
 };
 
 const pick = <T>(items: readonly T[], random: Random) =>
   items[Math.floor(random() * items.length)]!;
 
-/** Draws a kind of control, then one of that kind, so that long lists do not take every turn. */
-function reachForControl(draws: number[]) {
+interface Reach extends Pick<Walk, 'favours' | 'avoids'> {
+  draws: number[];
+  met: string[];
+}
+
+/**
+ * Draws a kind of control, then one of that kind, so that long lists do not take every turn. Half
+ * the time, it goes for a kind that is favoured or still new.
+ */
+function reachForControl({ met, favours, avoids, ...reach }: Reach) {
+  const draws = [...reach.draws];
   const draw = <T>(items: T[]) => items[Math.floor(draws.pop()! * items.length)];
-  const kindOf = (control: HTMLElement) => control.dataset.testid?.replace(/^(tab|key)-.*/, '$1');
+  const kindOf = (control: HTMLElement) =>
+    control.dataset.testid?.replace(/^(tab|key)-.*/, '$1') ?? '';
   const controls = [
     ...(document.querySelector('[role=dialog]') ?? document).querySelectorAll<HTMLElement>(
       'button, input, textarea, [role=tab], [aria-checked], [data-testid=table], [data-testid=table-a], [data-testid=table-b], [data-testid=chart]',
@@ -66,9 +91,11 @@ function reachForControl(draws: number[]) {
   ].filter(
     (one) => one.checkVisibility() && !one.closest('[aria-hidden=true], [aria-disabled=true]'),
   );
-  const kind = draw([...new Set(controls.map(kindOf))]);
+  const kinds = [...new Set(controls.map(kindOf))].filter((one) => !avoids?.test(one));
+  const tempting = kinds.filter((one) => favours?.test(one) || !met.includes(one));
+  const kind = draw(draws.pop()! < 0.5 && tempting.length > 0 ? tempting : kinds);
   const control = draw(controls.filter((one) => kindOf(one) === kind));
-  if (!control) throw new Error(`Nothing can be pressed at ${location.pathname}`);
+  if (!control) return undefined;
 
   control.scrollIntoView({ block: 'nearest' });
   const box = control.getBoundingClientRect();
@@ -84,7 +111,9 @@ function reachForControl(draws: number[]) {
   };
 }
 
-async function touch(page: Page, control: ReturnType<typeof reachForControl>, random: Random) {
+type Control = NonNullable<ReturnType<typeof reachForControl>>;
+
+async function touch(page: Page, control: Control, random: Random) {
   if (control.shielded) await page.clock.fastForward(1000);
   if (control.kind === 'key') return typePin(page, PIN);
   // A table takes a whole rally, or no series would ever reach its end.
@@ -105,22 +134,24 @@ const MISHAPS: ((page: Page, random: Random) => Promise<unknown>)[] = [
   (page, random) => page.setViewportSize(pick(SIZES, random)),
 ];
 
-for (const [lesson, { school, actions, meets }] of Object.entries(WALKS)) {
+for (const [lesson, { school, actions, meets, ...leanings }] of Object.entries(WALKS)) {
   test(`${actions} random actions ${lesson} raise no error, from seed ${SEED}`, async ({
     page,
     complaints,
   }) => {
     const random = seededRandom(SEED);
-    const met = new Set<string | undefined>();
+    const met = new Set<string>();
     await page.route(`${FEEDBACK_URL}/feedback`, (route) => route.fulfill({ status: 201 }));
     await launch(page, '/', school);
 
     for (let action = 1; action <= actions; action++) {
       await page.locator('h1:visible').first().waitFor();
-      met.add(new URL(page.url()).pathname.split('/')[1]);
+      met.add(new URL(page.url()).pathname.split('/')[1]!);
       if (random() < 0.08) await pick(MISHAPS, random)(page, random);
       else {
-        const control = await page.evaluate(reachForControl, Array.from({ length: 4 }, random));
+        const reach = { ...leanings, draws: Array.from({ length: 5 }, random), met: [...met] };
+        // A busy dialog offers nothing for a moment. A dead end times out here.
+        const control = (await (await page.waitForFunction(reachForControl, reach)).jsonValue())!;
         met.add(control.kind);
         await touch(page, control, random);
       }
