@@ -1,5 +1,7 @@
 import { createStore, get, keys, promisifyRequest, type UseStore } from 'idb-keyval';
 
+import { isLeaving, watchForLeaving } from './leaving';
+
 const STAMP_KEY = 'last-write';
 
 /** A null value removes the key. */
@@ -14,13 +16,32 @@ export interface Turn {
 
 const randomWord = (): string => Math.random().toString(36).slice(2);
 
-const connect = (): UseStore => createStore('rebond', 'values');
+function abort(transaction: IDBTransaction): void {
+  try {
+    transaction.abort();
+  } catch {
+    // It is already ending.
+  }
+}
+
+/** WebKit freezes a page that has left, and a transaction still open would block the next page. */
+function connect(): UseStore {
+  const database = createStore('rebond', 'values');
+  return (mode, work) =>
+    database(mode, (values) =>
+      watchForLeaving(Promise.resolve(work(values)), () => abort(values.transaction)),
+    );
+}
 
 let connection = connect();
 
 /** iOS drops the connection in the background, so a failure is tried once more on a new one. */
 function withDatabase<T>(operation: (database: UseStore) => Promise<T>): Promise<T> {
-  return operation(connection).catch(() => operation((connection = connect())));
+  return operation(connection).catch((error) => {
+    if (isLeaving()) throw error;
+    connection = connect();
+    return operation(connection);
+  });
 }
 
 export const readKeys = (): Promise<string[]> => withDatabase((database) => keys<string>(database));

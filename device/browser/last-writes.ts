@@ -1,4 +1,5 @@
 import { commit, type Change, type Turn } from './database';
+import { isLeaving, watchForLeaving } from './leaving';
 import { localStorageIfAllowed } from './local-storage';
 
 // A page that is reloaded or closed cannot wait for IndexedDB. It leaves its last writes in
@@ -11,12 +12,7 @@ interface Note {
   changes: Change[];
 }
 
-let leaving = false;
 let noted: Change[] = [];
-
-addEventListener('pagehide', () => (leaving = true));
-// Back can revive a page that has left, with a memory that may be stale by then.
-addEventListener('pageshow', () => leaving && location.reload());
 
 async function leaveInNote(turn: Turn, change: Change): Promise<void> {
   const note: Note = { turn, changes: [...noted, change] };
@@ -26,13 +22,10 @@ async function leaveInNote(turn: Turn, change: Change): Promise<void> {
 
 /** Resolves as soon as the page starts to leave, so that the writes queued behind it get out too. */
 export function commitOrLeaveInNote(turn: Turn, change: Change): Promise<void> {
-  if (leaving) return leaveInNote(turn, change);
+  if (isLeaving()) return leaveInNote(turn, change);
   return new Promise((resolve, reject) => {
     const onLeaving = (): void => resolve(leaveInNote(turn, change));
-    addEventListener('pagehide', onLeaving);
-    commit(turn, [change])
-      .finally(() => removeEventListener('pagehide', onLeaving))
-      .then(resolve, reject);
+    watchForLeaving(commit(turn, [change]), onLeaving).then(resolve, reject);
   });
 }
 

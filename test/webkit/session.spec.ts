@@ -18,7 +18,10 @@ test('WebKit plays and saves a session, then reopens it with the host gone', asy
     for (const spot of [DEEP, MIDDLE, DEEP]) await page.press('table', ...spot);
     await page.reload();
     await expect.poll(() => page.read('score')).toBe('7');
+    await page.evaluate(jamDatabase);
     for (const id of ['end', 'save']) await page.press(id);
+    const isSaving = () => !!document.querySelector('[data-testid=save][aria-disabled=true]');
+    await expect.poll(() => page.evaluate(isSaving)).toBe(true);
 
     const workerState = () => page.evaluate(() => navigator.serviceWorker.controller?.state);
     await expect.poll(workerState).toBe('activated');

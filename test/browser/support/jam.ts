@@ -5,4 +5,5 @@ export async function jamDatabase() {
   const values = opening.result.transaction('values', 'readwrite').objectStore('values');
   const keepBusy = () => (values.count().onsuccess = keepBusy);
   keepBusy();
+  addEventListener('pagehide', () => values.transaction.abort());
 }
