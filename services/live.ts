@@ -29,6 +29,12 @@ export interface Recorder {
   undo(): void;
 }
 
+/** Where in the log a finger landed. */
+interface Landing {
+  ballCount: number;
+  next?: Landing;
+}
+
 /** The one open bout, from Start until it is saved or discarded. */
 export interface LiveService {
   state: StoreApi<Bout | undefined>;
@@ -77,10 +83,22 @@ export async function openLive(
     if (after !== timed) onAccepted?.();
   }
 
+  const countBalls = (): number => state.getState()?.balls.length ?? 0;
+  let latestLanding: Landing = { ballCount: 0 };
+
   function recorder(): Recorder {
-    const ballCount = state.getState()?.balls.length ?? 0;
-    const record = (move: (bout: Bout) => Bout, pulse = haptics.ball): void =>
-      play((bout) => backdate(bout, ballCount, move), pulse);
+    const landing: Landing = { ballCount: countBalls() };
+    latestLanding.next = landing;
+    latestLanding = landing;
+
+    function record(move: (bout: Bout) => Bout, pulse = haptics.ball): void {
+      const before = countBalls();
+      play((bout) => backdate(bout, landing.ballCount, move), pulse);
+      // The fingers that landed after this one come after its ball too.
+      for (let later = landing.next; later; later = later.next)
+        later.ballCount += countBalls() - before;
+    }
+
     return {
       tap: (point, hitter) => record((bout) => recordTap(bout, point, hitter)),
       press: (kind) => record((bout) => pressKind(bout, kind)),

@@ -116,6 +116,14 @@ test("left stays the hitter's left after Swap ends and a rotation", async ({ pag
   }
 });
 
+test('two misses whose fingers overlap keep the order in which they landed', async ({ page }) => {
+  await launch(page, '/', { open: AGAINST_HUGO });
+  await resume(page);
+  const { a, b } = await halvesOnScreen(page);
+  await withHand(page, (hand) => rally(hand, a(TOO_LONG), b(IN_THE_NET)));
+  await expectToRead(page, { 'ball-count': 'Ball 2: Hugo, out' });
+});
+
 test('Undo takes the latest ball whoever hit it, and no button adds one', async ({ page }) => {
   await launch(page, '/', { open: { opponent: 'Hugo', balls: [DEEP], opponentBalls: [MIDDLE] } });
   await resume(page);

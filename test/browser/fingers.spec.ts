@@ -77,6 +77,16 @@ test('a kind names the ball before it, not the one that lands meanwhile', async 
   await expectToRead(page, { score: '7', 'ball-count': 'Ball 2: exchange' });
 });
 
+test('Out, reached before the finger has left the margin, names that ball', async ({ page }) => {
+  await takeTheTablet(page, { balls: [DEEP] }, async ({ thumb, index }) => {
+    await index.down(TOO_LONG);
+    await thumb.down('kind-out');
+    await index.up();
+    await thumb.up();
+  });
+  await expectToRead(page, { 'ball-count': 'Ball 2: out', 'kind-out': 'Out adds a miss' });
+});
+
 test('two fingers that land on Won together are one press', async ({ page }) => {
   await takeTheTablet(page, { scorer: 'smash' }, async ({ thumb, index }) => {
     const { x, y } = await centreOf(find(page, 'kind-smashWon'));

@@ -57,6 +57,13 @@ describe('a running session', () => {
     expect(openOf(app)?.balls).toMatchObject([{ kind: 'smashLost' }, { kind: 'smashWon' }]);
   });
 
+  it('gives a button to a miss whose finger landed first, and lifted in between', () => {
+    const [onMargin, onButton] = [app.live.recorder(), app.live.recorder()];
+    onMargin.tap(LONG, 0);
+    onButton.press('smashLost');
+    expect(openOf(app)?.balls).toMatchObject([{ kind: 'smashWon' }, { ...LONG, named: true }]);
+  });
+
   it('takes taps while a write hangs, then stores them all in one more', async () => {
     let finishWrite = () => {};
     const hanging = new Promise<'done'>((resolve) => (finishWrite = () => resolve('done')));
