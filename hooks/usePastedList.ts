@@ -1,16 +1,11 @@
 import { useMemo, useState } from 'react';
 
 import type { ColumnRole } from '@/rules/class-list/columns';
-import { applyCorrections, type Corrections } from '@/rules/class-list/corrections';
+import type { Corrections } from '@/rules/class-list/corrections';
 import { previewClassList, type Preview, type PreviewRow } from '@/rules/class-list/preview';
-import {
-  readClassList,
-  type ClassList,
-  type ListColumn,
-  type ListRefusal,
-} from '@/rules/class-list/read';
+import { readClassList, type ListColumn, type ListRefusal } from '@/rules/class-list/read';
 import { classOf } from '@/rules/class-names';
-import type { Player, PlayerDraft } from '@/rules/players';
+import type { PlayerDraft } from '@/rules/players';
 
 import { useAllPlayers } from './usePlayers';
 
@@ -32,18 +27,6 @@ export interface PastedList {
   edit(row: PreviewRow, draft: PlayerDraft): void;
 }
 
-/** A row whose edit names no class has the one that it would have unedited. */
-function previewOf(list: ClassList, corrections: Corrections, players: readonly Player[]): Preview {
-  const edits = { ...corrections.edits };
-  if (Object.keys(edits).length > 0) {
-    const unedited = applyCorrections(list, { ...corrections, edits: {} }, players).pupils;
-    for (const { key, className } of unedited) {
-      if (edits[key]) edits[key] = { className, ...edits[key] };
-    }
-  }
-  return previewClassList(list, { ...corrections, edits }, players);
-}
-
 export function usePastedList(): PastedList {
   const players = useAllPlayers();
   const [text, setText] = useState('');
@@ -53,7 +36,8 @@ export function usePastedList(): PastedList {
 
   const read = useMemo(() => readClassList(text), [text]);
   const preview = useMemo(
-    () => ('refused' in read ? NOTHING : previewOf(read, { ...corrections, typedClass }, players)),
+    () =>
+      'refused' in read ? NOTHING : previewClassList(read, { ...corrections, typedClass }, players),
     [read, corrections, typedClass, players],
   );
   const guessed = 'refused' in read ? [] : read.columns;

@@ -5,7 +5,7 @@ import { ballCount, hasBalls } from './tally';
 
 // What can honestly be said of a pupil's progress. Sessions come in the order of play.
 
-export const MIN_BALLS_FOR_RATIO = 10;
+const MIN_BALLS_FOR_RATIO = 10;
 /** One whistle stops every table, and they did not all start together. */
 const MIN_PERCENT_OF_DURATION = 90;
 

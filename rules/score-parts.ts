@@ -6,7 +6,7 @@ import { bonusOf, type ZoneConfig } from './zones';
 const OUTCOMES = ['won', 'inZone', 'elsewhere', 'lost', 'out'] as const;
 
 /** Balls that scored alike. */
-export interface ScorePart {
+interface ScorePart {
   outcome: (typeof OUTCOMES)[number];
   count: number;
   /** Of the zone, for balls in one. */

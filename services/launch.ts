@@ -6,7 +6,7 @@ import { NewerFormatError } from './storage/storage';
 
 export type LaunchObstacle = 'otherTab' | 'newerData' | 'noStorage';
 
-export type Launch =
+type Launch =
   | { stage: 'opening' }
   | { stage: 'open'; services: Services }
   | { stage: 'blocked'; obstacle: LaunchObstacle; retry?: () => void };

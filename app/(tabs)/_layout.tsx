@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import type { TabRoutes } from '@/app/routes';
@@ -20,7 +21,7 @@ import { ProgressTab } from './progress';
 import { SettingsTab } from './settings';
 
 // Without it, a browser keeps the tabs that are out of view laid out and within reach of Tab.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

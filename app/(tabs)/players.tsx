@@ -25,7 +25,7 @@ export function PlayersTab({ navigation }: TabScreen<'Players'>): ReactElement {
   const toast = useToast();
   const players = useActivePlayers();
   const sessions = useSessions();
-  const { classes } = useClassInView();
+  const { className, classes } = useClassInView();
   const [wantedFilter, setFilter] = useState<string>();
   const [adding, setAdding] = useState(false);
   const filter = classes.find((name) => name === wantedFilter);
@@ -112,7 +112,11 @@ export function PlayersTab({ navigation }: TabScreen<'Players'>): ReactElement {
         }
       />
       {adding && (
-        <PlayerForm suggestedClass={filter} onAdded={showAdded} onClose={() => setAdding(false)} />
+        <PlayerForm
+          suggestedClass={filter ?? className}
+          onAdded={showAdded}
+          onClose={() => setAdding(false)}
+        />
       )}
     </Screen>
   );

@@ -100,7 +100,7 @@ export function ProgressTab(screen: TabScreen<'Progress'>): ReactElement {
           />
         </GuardedBody>
       ) : (
-        <PupilView player={player} {...screen} />
+        <PupilView key={player?.id} player={player} {...screen} />
       )}
     </Screen>
   );

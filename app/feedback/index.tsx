@@ -4,9 +4,8 @@ import { useStore } from 'zustand';
 
 import type { StackScreen } from '@/app/routes';
 import { MessageCard } from '@/components/feedback/MessageCard';
-import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
-import { ScrollBody } from '@/components/layout/ScrollBody';
+import { ScrollColumns } from '@/components/layout/ScrollColumns';
 import { Section } from '@/components/layout/Section';
 import { Notice } from '@/components/shared/Notice';
 import { ShowMore } from '@/components/shared/ShowMore';
@@ -86,9 +85,8 @@ export function FeedbackScreen({ navigation }: StackScreen<'Feedback'>): ReactEl
       subtitle={t('feedback.subtitle')}
       onBack={navigation.goBack}
     >
-      <ScrollBody>
-        <Columns first={form} second={past} />
-      </ScrollBody>
+      <ScrollColumns first={form} second={past} />
+
       <UnsavedQuestion guard={guard} />
     </Screen>
   );

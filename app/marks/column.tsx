@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import { NotFound } from '@/app/not-found';
 import type { StackScreen } from '@/app/routes';
-import { Columns } from '@/components/layout/Columns';
-import { ScrollBody } from '@/components/layout/ScrollBody';
+import { ScrollColumns } from '@/components/layout/ScrollColumns';
 import { Section } from '@/components/layout/Section';
 import { ClassRanking } from '@/components/marks/ClassRanking';
 import { GuardedScreen } from '@/components/pin/Guarded';
@@ -35,24 +34,22 @@ export function MarkColumnScreen({
       subtitle={joinDetails(say.className(className), say.target(target))}
       onBack={navigation.goBack}
     >
-      <ScrollBody>
-        <Columns
-          first={
-            <ClassRanking
-              className={className}
-              column={column}
-              onOpenPupil={(playerId) => navigation.navigate('Pupil', { playerId, scorer })}
+      <ScrollColumns
+        first={
+          <ClassRanking
+            className={className}
+            column={column}
+            onOpenPupil={(playerId) => navigation.navigate('Pupil', { playerId, scorer })}
+          />
+        }
+        second={
+          <Section title={t('marks.placement')}>
+            <PlacementSummary
+              sessions={[...column.marks.values()].flatMap(({ sessions }) => sessions)}
             />
-          }
-          second={
-            <Section title={t('marks.placement')}>
-              <PlacementSummary
-                sessions={[...column.marks.values()].flatMap(({ sessions }) => sessions)}
-              />
-            </Section>
-          }
-        />
-      </ScrollBody>
+          </Section>
+        }
+      />
     </GuardedScreen>
   );
 }

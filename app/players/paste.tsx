@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { StackScreen } from '@/app/routes';
-import { Columns } from '@/components/layout/Columns';
-import { ScrollBody } from '@/components/layout/ScrollBody';
+import { ScrollColumns } from '@/components/layout/ScrollColumns';
 import { ListPreview } from '@/components/paste/ListPreview';
 import { GuardedScreen } from '@/components/pin/Guarded';
 import { ClassField } from '@/components/players/ClassField';
@@ -88,18 +87,16 @@ export function PasteClassScreen({ navigation }: StackScreen<'PasteClass'>): Rea
           />
         }
       >
-        <ScrollBody>
-          <Columns
-            first={fields}
-            second={
-              list.columns.length > 0 ? (
-                <ListPreview list={list} />
-              ) : (
-                <Notice message={t('paste.help')} />
-              )
-            }
-          />
-        </ScrollBody>
+        <ScrollColumns
+          first={fields}
+          second={
+            list.columns.length > 0 ? (
+              <ListPreview list={list} />
+            ) : (
+              <Notice message={t('paste.help')} />
+            )
+          }
+        />
       </GuardedScreen>
       <UnsavedQuestion guard={guard} />
     </>

@@ -5,6 +5,7 @@ import { useBoutPlan } from '@/components/live/bout-plan';
 import { LeaveQuestion } from '@/components/live/LeaveQuestion';
 import { OnePlayerBoard } from '@/components/live/OnePlayerBoard';
 import { TwoPlayerBoard } from '@/components/live/TwoPlayerBoard';
+import { ThumbRest } from '@/components/touch/ThumbRest';
 import { TextScale } from '@/components/ui/TextScale';
 import { useToast } from '@/components/ui/Toast';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -34,6 +35,7 @@ export function Live(): ReactNode {
           )}
         </TextScale>
       </View>
+      <ThumbRest />
       {guard.asking && <LeaveQuestion guard={guard} />}
     </>
   );

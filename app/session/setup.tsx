@@ -5,9 +5,8 @@ import { NotFound } from '@/app/not-found';
 import type { StackScreen } from '@/app/routes';
 import { DateNotice } from '@/components/home/DateNotice';
 import { OpenSessionNotice } from '@/components/home/OpenSessionNotice';
-import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
-import { ScrollBody } from '@/components/layout/ScrollBody';
+import { ScrollColumns } from '@/components/layout/ScrollColumns';
 import { ClassPicker } from '@/components/players/ClassPicker';
 import { DrillSettings } from '@/components/setup/DrillSettings';
 import { PlayerCountChoice } from '@/components/setup/PlayerCountChoice';
@@ -49,6 +48,8 @@ function Setup({
 
   const who = (
     <>
+      <DateNotice />
+      <ZoneChangeNotice className={className} config={drill.zones} />
       <PlayerCountChoice onChange={choice.clear} />
       <SetupPlayers choice={choice} />
     </>
@@ -81,11 +82,7 @@ function Setup({
       action={<ClassPicker onChange={choice.clear} />}
       footer={footer}
     >
-      <ScrollBody>
-        <DateNotice />
-        <ZoneChangeNotice className={className} config={drill.zones} />
-        <Columns first={who} second={how} />
-      </ScrollBody>
+      <ScrollColumns first={who} second={how} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TextScale } from '@/components/ui/TextScale';
@@ -11,6 +11,8 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // On iOS the keyboard covers the bottom inset, which then needs no room of its own.
+      keyboardVerticalOffset={Platform.OS === 'ios' ? -bottom : 0}
       testID="screen-edge"
       className="flex-1 select-none bg-page"
     >

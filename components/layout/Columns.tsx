@@ -3,8 +3,13 @@ import { View } from 'react-native';
 
 import { useScreenShape } from '@/hooks/useScreenShape';
 
+export interface ColumnsProps {
+  first: ReactNode;
+  second: ReactNode;
+}
+
 /** Side by side on a wide screen, one above the other otherwise. */
-export function Columns({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
+export function Columns({ first, second }: ColumnsProps): ReactElement {
   const { wide } = useScreenShape();
   const column = wide ? 'flex-1 gap-3' : 'gap-3';
   return (

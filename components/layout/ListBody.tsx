@@ -11,6 +11,8 @@ export function ListBody<Item>(props: FlatListProps<Item>): ReactElement {
       initialNumToRender={Math.floor(height / SHORTEST_ROW) - 2}
       maxToRenderPerBatch={5}
       windowSize={5}
+      // Android would close a row's open dialog when the keyboard pushes that row out of view.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="w-full max-w-page grow self-center px-4 pb-4"
       {...props}

@@ -19,7 +19,7 @@ const DEPTH_Y: Record<Depth, number> = { short: 0.17, middle: 0.48, long: 0.92 }
 const MISS_POINTS: Record<MissDirection, Point> = {
   net: { x: 0.29, y: -0.08 },
   long: { x: 0.29, y: 1.07 },
-  wide: { x: 1.06, y: 0.7 },
+  wide: { x: 1.051, y: 0.7 },
 };
 
 interface BallSpotsProps {

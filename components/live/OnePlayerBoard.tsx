@@ -30,11 +30,11 @@ export function OnePlayerBoard({ plan, side }: { plan: BoutPlan; side: Side }): 
   const name = say.player(player);
   const { limit } = plan;
   const goal = limit.kind === 'balls' && !!limit.goal && t('setup.goalOf', limit);
-  const details = joinDetails(player?.className, useAgainst(side), goal);
+  const details = joinDetails(player?.className, goal, useAgainst(side));
 
   const heading = (
     <>
-      <View className="flex-row items-center gap-2 px-3 py-1.5">
+      <View className="flex-row items-center gap-2 px-3 py-0.5">
         {!narrow && <Avatar name={name} />}
         <View className="flex-1">
           <FittedText
@@ -46,7 +46,7 @@ export function OnePlayerBoard({ plan, side }: { plan: BoutPlan; side: Side }): 
             {name}
           </FittedText>
           {!!details && (
-            <Hint size="caption" className="text-left">
+            <Hint size="caption" numberOfLines={2} className="text-left">
               {details}
             </Hint>
           )}

@@ -9,47 +9,63 @@ import { useScreenShape } from '@/hooks/useScreenShape';
 import { CountsReading, RatioReading, ScoreReading } from './Readings';
 import { sideLook } from './side-looks';
 
-/** One of two players' name, ratio and score, in their colour. */
+const SIZES = {
+  phone: { name: ['body', 'small', 'caption'], score: 'figure', ratio: 'heading' },
+  tablet: { name: ['heading', 'body', 'small'], score: 'display', ratio: 'title' },
+} as const;
+
+/** One of two players' name, score and ratio, in their colour: above their half, or beside it. */
 export function SideScore({ side, name }: { side: number; name: string }): ReactElement {
   const { tablet, landscape } = useScreenShape();
   const { suffix, avatar, ground } = sideLook(side);
-  const nameAndRatio = landscape ? 'flex-1' : 'flex-1 flex-row items-center gap-2';
-  return (
-    <View
-      className={`flex-row items-center gap-2 rounded-xl px-2 py-0.5 ${ground} ${landscape ? 'flex-1 self-stretch' : 'mx-3'}`}
+  const sizes = SIZES[tablet ? 'tablet' : 'phone'];
+
+  const disc = tablet && <Avatar large name={name} color={avatar} />;
+  const title = (
+    <FittedText
+      role="heading"
+      sizes={sizes.name}
+      lines={landscape ? 1 : 2}
+      className={landscape ? 'text-left' : 'self-stretch text-center'}
     >
-      <Avatar name={name} color={avatar} large={tablet} />
-      <View className={nameAndRatio}>
-        <View className={landscape ? '' : 'flex-1'}>
-          <FittedText
-            role="heading"
-            sizes={tablet ? ['heading', 'body', 'small'] : ['body', 'small', 'caption']}
-            lines={1}
-            className="text-left"
-          >
-            {name}
-          </FittedText>
-        </View>
-        <View
-          className={
-            landscape ? 'flex-row items-baseline gap-2' : `items-end ${tablet ? 'w-36' : 'w-20'}`
-          }
-        >
-          <Strong size={tablet ? 'title' : 'body'} testID={`ratio${suffix}`}>
-            <RatioReading side={side} />
-          </Strong>
-          <Hint size="caption" numberOfLines={1} className="shrink">
-            <CountsReading side={side} />
-          </Hint>
-        </View>
-      </View>
-      <Strong
-        size={tablet ? 'display' : 'title'}
-        testID={`score${suffix}`}
-        className={`text-right ${tablet ? 'min-w-24' : 'min-w-14'}`}
-      >
-        <ScoreReading side={side} />
+      {name}
+    </FittedText>
+  );
+  const score = (
+    <Strong size={sizes.score} testID={`score${suffix}`}>
+      <ScoreReading side={side} />
+    </Strong>
+  );
+  const ratio = (
+    <>
+      <Strong size={sizes.ratio} testID={`ratio${suffix}`}>
+        <RatioReading side={side} />
       </Strong>
+      <Hint size="caption" numberOfLines={1} className="shrink">
+        <CountsReading side={side} />
+      </Hint>
+    </>
+  );
+
+  return landscape ? (
+    <View
+      className={`flex-1 flex-row items-center gap-2 self-stretch rounded-xl px-2 py-0.5 ${ground}`}
+    >
+      {disc}
+      <View className="flex-1">
+        {title}
+        <View className="flex-row items-baseline gap-2">{ratio}</View>
+      </View>
+      <View className="min-w-[22%] items-end">{score}</View>
+    </View>
+  ) : (
+    <View
+      className={`w-[30%] min-w-[108px] items-center self-center rounded-xl px-0.5 py-2 ${ground}`}
+    >
+      {disc}
+      {title}
+      {score}
+      {ratio}
     </View>
   );
 }

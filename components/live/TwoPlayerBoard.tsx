@@ -35,24 +35,28 @@ interface HalfProps {
 /** The half that a side aims at. Until the first ball, it says whose it is and who stands there. */
 function Half({ plan, names, side, turns }: HalfProps): ReactElement {
   const { t } = useWords();
-  const size = useScreenShape().tablet ? 'body' : 'caption';
+  const { tablet, landscape } = useScreenShape();
+  const size = tablet ? 'body' : 'caption';
   const beforeFirstBall = useBout(({ balls, state }) => balls.length === 0 && state === 'running');
   const name = names[side] ?? '';
   return (
-    <LiveTable config={plan.configSnapshot} turns={turns} hitter={{ side, name }}>
-      {beforeFirstBall && (
-        <View className="pointer-events-none absolute inset-[12%] items-center justify-center">
-          <View className={`max-w-full gap-1 rounded-xl p-2 ${sideLook(side).ground}`}>
-            <Strong size={size} className="text-center">
-              {t(`live.instruction.${ballsToTap(plan)}`, { name })}
-            </Strong>
-            <Hint size={size} className="text-center">
-              {t('live.standsHere', { name: names[1 - side] })}
-            </Hint>
+    <View className="flex-1 flex-row gap-1">
+      {!landscape && <SideScore side={side} name={name} />}
+      <LiveTable config={plan.configSnapshot} turns={turns} hitter={{ side, name }}>
+        {beforeFirstBall && (
+          <View className="pointer-events-none absolute inset-x-[8%] inset-y-0 items-center justify-center">
+            <View className={`max-w-full gap-1 rounded-xl p-2 ${sideLook(side).ground}`}>
+              <Strong size={size} className="text-center">
+                {t(`live.instruction.${ballsToTap(plan)}`, { name })}
+              </Strong>
+              <Hint size={size} className="text-center">
+                {t('live.standsHere', { name: names[1 - side] })}
+              </Hint>
+            </View>
           </View>
-        </View>
-      )}
-    </LiveTable>
+        )}
+      </LiveTable>
+    </View>
   );
 }
 
@@ -85,12 +89,10 @@ export function TwoPlayerBoard({ plan }: { plan: BoutPlan }): ReactElement {
         {clock}
         {landscape ? score(second) : <EndButton />}
       </View>
-      {!landscape && score(first)}
-      <View className={landscape ? 'flex-1 flex-row gap-1 px-1' : 'flex-1'}>
+      <View className={`flex-1 gap-1 px-1 ${landscape ? 'flex-row' : ''}`}>
         <Half plan={plan} names={names} side={first} turns={landscape ? 3 : 0} />
         <Half plan={plan} names={names} side={second} turns={landscape ? 1 : 2} />
       </View>
-      {!landscape && score(second)}
       <LiveStatus names={names} />
       <View className={`flex-row items-center gap-2 px-3 ${landscape ? 'pb-2 pt-1' : ''}`}>
         {landscape && <EndButton />}

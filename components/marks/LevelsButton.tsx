@@ -9,44 +9,28 @@ import { SCORER_TYPES } from '@/rules/scorers';
 
 import { ThresholdsForm } from './ThresholdsForm';
 
-interface LevelsMenuProps {
-  className: string;
-  onClose: () => void;
-}
-
-function LevelsMenu({ className, onClose }: LevelsMenuProps): ReactElement {
+/** Leads to each scorer's thresholds for a class. */
+export function LevelsButton({ className }: { className: string }): ReactElement {
   const { t, format } = useWords();
   const drillOf = useDrillsOf(className);
-  // Held here, because a menu's dialog is taken down while the app is locked.
-  const [draft, setDraft] = useState<string[]>();
+  const [open, setOpen] = useState(false);
   const items = SCORER_TYPES.map((scorer): MenuItem => ({
     id: `levels-${scorer}`,
     icon: 'tune',
     label: t(`scorer.${scorer}.name`),
     detail: drillOf(scorer).thresholds?.map(format.percent).join(' · ') ?? t('levels.notSet'),
-    dialog: (close) => (
-      <ThresholdsForm
-        className={className}
-        scorer={scorer}
-        draft={draft}
-        onType={setDraft}
-        onClose={close}
-      />
-    ),
+    dialog: (close) => <ThresholdsForm className={className} scorer={scorer} onClose={close} />,
   }));
-  return (
-    <MenuSheet title={joinDetails(t('levels.title'), className)} items={items} onClose={onClose} />
-  );
-}
-
-/** Leads to each scorer's thresholds for a class. */
-export function LevelsButton({ className }: { className: string }): ReactElement {
-  const { t } = useWords();
-  const [open, setOpen] = useState(false);
   return (
     <>
       <Button label={t('levels.title')} onPress={() => setOpen(true)} testID="levels" />
-      {open && <LevelsMenu className={className} onClose={() => setOpen(false)} />}
+      {open && (
+        <MenuSheet
+          title={joinDetails(t('levels.title'), className)}
+          items={items}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

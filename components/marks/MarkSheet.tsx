@@ -17,7 +17,7 @@ import { SCORER_TYPES, type ScorerType } from '@/rules/scorers';
 
 import { LevelLegend } from './LevelBadge';
 import { LevelsButton } from './LevelsButton';
-import { MarkTable } from './MarkTable';
+import { MarkHeadings, MarkTable } from './MarkTable';
 import { PeriodPicker } from './PeriodPicker';
 import { TargetPickers } from './TargetPickers';
 import { UnscoredPupils } from './UnscoredPupils';
@@ -56,50 +56,56 @@ export function MarkSheet({
   const unscored = pupils.filter((pupil) => !marked.includes(pupil));
 
   return (
-    <ScrollBody>
-      <View className="flex-row flex-wrap gap-2">
-        <ClassPicker />
-        <TextRoom atLeast={128}>
-          <PeriodPicker sessions={sessions} day={day} onChoose={setDay} />
-        </TextRoom>
-        <LevelsButton className={className} />
-      </View>
-      {columns.length > 0 ? (
-        <TextScale max={1.15}>
-          <MarkTable
-            pupils={marked}
-            columns={columns}
-            onOpenPupil={({ id }) => onOpenPupil(id)}
-            onOpenColumn={({ scorer, target }) => onOpenColumn({ scorer, target, day })}
-            onOpenMark={({ scorer, target }, { id }) =>
-              onOpenMark({ scorer, target, day, playerId: id })
-            }
+    <TextScale max={1.15}>
+      <ScrollBody stickyHeaderIndices={[1]}>
+        <View className="flex-row flex-wrap gap-2">
+          <ClassPicker />
+          <TextRoom atLeast={128}>
+            <PeriodPicker sessions={sessions} day={day} onChoose={setDay} />
+          </TextRoom>
+          <LevelsButton className={className} />
+        </View>
+        <MarkHeadings
+          columns={columns}
+          onOpen={({ scorer, target }) => onOpenColumn({ scorer, target, day })}
+        />
+        {columns.length > 0 ? (
+          <View className="-mt-3">
+            <MarkTable
+              pupils={marked}
+              columns={columns}
+              onOpenPupil={({ id }) => onOpenPupil(id)}
+
+              onOpenMark={({ scorer, target }, { id }) =>
+                onOpenMark({ scorer, target, day, playerId: id })
+              }
+            >
+              <UnscoredPupils
+                title={t(day ? 'marks.unscoredThatDay' : 'marks.unscored', {
+                  count: unscored.length,
+                })}
+                pupils={unscored}
+              />
+            </MarkTable>
+          </View>
+        ) : (
+          <EmptyMessage
+            icon="table-chart"
+            title={t('marks.empty.title')}
+            message={t('marks.empty.message')}
           >
-            <UnscoredPupils
-              title={t(day ? 'marks.unscoredThatDay' : 'marks.unscored', {
-                count: unscored.length,
-              })}
-              pupils={unscored}
-            />
-          </MarkTable>
-        </TextScale>
-      ) : (
-        <EmptyMessage
-          icon="table-chart"
-          title={t('marks.empty.title')}
-          message={t('marks.empty.message')}
-        >
-          <PlayButton onPress={onPlay} />
-        </EmptyMessage>
-      )}
-      {!wide && allMarks.some(({ level }) => level) && <LevelLegend />}
-      {allMarks.some(({ strays }) => strays.length > 0) && (
-        <Notice tone="clay" icon="error-outline" message={t('marks.strays')} />
-      )}
-      <TargetPickers
-        columns={columns}
-        onChoose={(scorer, target) => setTargets({ ...targets, [scorer]: target })}
-      />
-    </ScrollBody>
+            <PlayButton onPress={onPlay} />
+          </EmptyMessage>
+        )}
+        {!wide && allMarks.some(({ level }) => level) && <LevelLegend />}
+        {allMarks.some(({ strays }) => strays.length > 0) && (
+          <Notice tone="clay" icon="error-outline" message={t('marks.strays')} />
+        )}
+        <TargetPickers
+          columns={columns}
+          onChoose={(scorer, target) => setTargets({ ...targets, [scorer]: target })}
+        />
+      </ScrollBody>
+    </TextScale>
   );
 }

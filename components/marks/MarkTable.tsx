@@ -6,42 +6,59 @@ import { RowGroup } from '@/components/shared/RowGroup';
 import { Avatar } from '@/components/ui/Avatar';
 import { Strong } from '@/components/ui/Text';
 import { longestWordWidth } from '@/components/ui/text-width';
-import { useScreenShape } from '@/hooks/useScreenShape';
 import type { MarkColumn } from '@/rules/marks';
 import type { Player } from '@/rules/players';
 
-import { CellRow, HeadingCell, MarkCell } from './SheetCells';
+import { CellRow, HeadingCell, MarkCell, useDensity } from './SheetCells';
 
-/** The padding, and on a wide screen the avatar too. */
-const AROUND_NAME = { phone: 10, wide: 54 };
+const NAME_PADDING = 10;
+const AVATAR_ROOM = 44;
+
+interface MarkHeadingsProps {
+  columns: readonly MarkColumn[];
+  onOpen: (column: MarkColumn) => void;
+}
+
+export function MarkHeadings({ columns, onOpen }: MarkHeadingsProps): ReactElement {
+  const density = useDensity();
+  return (
+    <View className="flex-row justify-end bg-page pr-1">
+      <CellRow density={density}>
+        {columns.map((column) => (
+          <HeadingCell
+            key={column.scorer}
+            column={column}
+            density={density}
+            onPress={() => onOpen(column)}
+          />
+        ))}
+      </CellRow>
+    </View>
+  );
+}
 
 interface MarkTableProps {
   pupils: readonly Player[];
   columns: readonly MarkColumn[];
   onOpenPupil: (pupil: Player) => void;
-  onOpenColumn: (column: MarkColumn) => void;
   onOpenMark: (column: MarkColumn, pupil: Player) => void;
   /** Further rows. */
   children: ReactNode;
 }
 
 /** One line a pupil, and one column a scorer. A name too long for its place goes above its marks. */
-export function MarkTable({ pupils, columns, children, ...links }: MarkTableProps): ReactElement {
-  const { wide } = useScreenShape();
+export function MarkTable({
+  pupils,
+  columns,
+  onOpenPupil,
+  onOpenMark,
+  children,
+}: MarkTableProps): ReactElement {
+  const density = useDensity();
+  const withAvatar = !density.stacked;
+  const aroundName = NAME_PADDING + (withAvatar ? AVATAR_ROOM : 0);
   return (
     <RowGroup>
-      <View className="flex-row justify-end bg-card pr-1">
-        <CellRow wide={wide}>
-          {columns.map((column) => (
-            <HeadingCell
-              key={column.scorer}
-              column={column}
-              wide={wide}
-              onPress={() => links.onOpenColumn(column)}
-            />
-          ))}
-        </CellRow>
-      </View>
       {pupils.map((pupil) => (
         <View
           key={pupil.id}
@@ -49,29 +66,29 @@ export function MarkTable({ pupils, columns, children, ...links }: MarkTableProp
           className="flex-row flex-wrap items-center justify-end bg-card pr-1"
         >
           <TextRoom
-            atLeast={longestWordWidth(pupil.name, 'small') + AROUND_NAME[wide ? 'wide' : 'phone']}
+            atLeast={longestWordWidth(pupil.name, density.text) + aroundName}
             className="min-w-12"
           >
             <Pressable
               role="button"
-              onPress={() => links.onOpenPupil(pupil)}
+              onPress={() => onOpenPupil(pupil)}
               testID="sheet-pupil"
               className="min-h-12 flex-row items-center gap-2 pl-2.5 active:bg-primary-tint web:-outline-offset-2"
             >
-              {wide && <Avatar name={pupil.name} />}
-              <Strong size="small" className="flex-1 text-left">
+              {withAvatar && <Avatar name={pupil.name} />}
+              <Strong size={density.text} className="flex-1 text-left">
                 {pupil.name}
               </Strong>
             </Pressable>
           </TextRoom>
-          <CellRow wide={wide}>
+          <CellRow density={density}>
             {columns.map((column) => (
               <MarkCell
                 key={column.scorer}
                 column={column}
                 pupil={pupil}
-                wide={wide}
-                onPress={() => links.onOpenMark(column, pupil)}
+                density={density}
+                onPress={() => onOpenMark(column, pupil)}
               />
             ))}
           </CellRow>

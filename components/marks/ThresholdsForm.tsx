@@ -21,23 +21,14 @@ import { SCORERS, type ScorerType } from '@/rules/scorers';
 interface ThresholdsFormProps {
   className: string;
   scorer: ScorerType;
-  /** Nothing until a field is changed. */
-  draft?: string[];
-  onType: (draft: string[]) => void;
   onClose: () => void;
 }
 
-export function ThresholdsForm({
-  className,
-  scorer,
-  draft,
-  onType,
-  onClose,
-}: ThresholdsFormProps): ReactElement {
+export function ThresholdsForm({ className, scorer, onClose }: ThresholdsFormProps): ReactElement {
   const { t, format } = useWords();
   const { classes } = useServices();
   const current = useDrillsOf(className)(scorer).thresholds;
-  const typed = draft ?? current?.map(format.number) ?? ['', '', ''];
+  const [typed, setTyped] = useState(current?.map(format.number) ?? ['', '', '']);
   const [submitted, setSubmitted] = useState(false);
   const values = typed.map(readThreshold);
 
@@ -69,7 +60,7 @@ export function ThresholdsForm({
             value={typed[index]}
             error={fault && t(`levels.fault.${fault}`)}
             onChangeText={(text) =>
-              onType(typed.map((old, place) => (place === index ? text : old)))
+              setTyped(typed.map((old, place) => (place === index ? text : old)))
             }
             testID={`threshold-${level}`}
           />

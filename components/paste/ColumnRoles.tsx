@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Section } from '@/components/layout/Section';
 import { OptionSheet } from '@/components/shared/OptionSheet';
+import { ShowMore } from '@/components/shared/ShowMore';
 import { cardStyle } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Hint, Strong } from '@/components/ui/Text';
@@ -24,33 +25,34 @@ export function ColumnRoles({ columns, onChoose }: ColumnRolesProps): ReactEleme
 
   return (
     <Section title={t('paste.columns')}>
-      <FlatList
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2"
-        data={columns}
-        renderItem={({ item: { heading, sample, role }, index }) => (
-          <Pressable
-            role="button"
-            onPress={() => setOpenIndex(index)}
-            testID="paste-column"
-            className={cardStyle({
-              chosen: role !== 'ignored',
-              className: 'min-h-12 max-w-72 px-2.5 py-1.5 active:opacity-60',
-            })}
-          >
-            <View className="flex-row items-center">
-              <Strong size="small" tone={role === 'ignored' ? 'muted' : 'primary'}>
-                {t(`paste.role.${role}`)}
-              </Strong>
-              <Icon name="expand-more" />
-            </View>
-            <Hint size="caption" numberOfLines={1}>
-              {joinDetails(heading, sample)}
-            </Hint>
-          </Pressable>
+      <ShowMore items={columns} step={12}>
+        {(shown) => (
+          <View className="flex-row flex-wrap gap-2">
+            {shown.map(({ heading, sample, role }, index) => (
+              <Pressable
+                key={index}
+                role="button"
+                onPress={() => setOpenIndex(index)}
+                testID="paste-column"
+                className={cardStyle({
+                  chosen: role !== 'ignored',
+                  className: 'min-h-12 max-w-full grow px-2.5 py-1.5 active:opacity-60',
+                })}
+              >
+                <View className="flex-row items-center">
+                  <Strong size="small" tone={role === 'ignored' ? 'muted' : 'primary'}>
+                    {t(`paste.role.${role}`)}
+                  </Strong>
+                  <Icon name="expand-more" />
+                </View>
+                <Hint size="caption" numberOfLines={1}>
+                  {joinDetails(heading, sample)}
+                </Hint>
+              </Pressable>
+            ))}
+          </View>
         )}
-      />
+      </ShowMore>
       {open && (
         <OptionSheet
           subject="role"

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { create } from 'zustand';
 
 import { Screen, type ScreenProps } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -16,6 +17,9 @@ import { PinChallenge } from './PinChallenge';
 
 // The guard stands in what is drawn rather than on the way there, so no route gets round it.
 
+/** A screen and a dialog above it can lock together. One keypad opens both. */
+const usePinDialogOpen = create(() => false);
+
 /** Once opened, guarded content stays mounted while locked, so that nothing typed is lost. */
 function useHasOpened(locked: boolean): boolean {
   const [hasOpened, setHasOpened] = useState(!locked);
@@ -28,6 +32,7 @@ export function GuardedBody({ children }: { children: ReactNode }): ReactElement
   const locked = useLocked();
   const hasOpened = useHasOpened(locked);
   const inView = useIsFocused();
+const askedInDialog = usePinDialogOpen();
   return (
     <>
       {hasOpened && (
@@ -35,7 +40,7 @@ export function GuardedBody({ children }: { children: ReactNode }): ReactElement
           <Concealed value={locked}>{children}</Concealed>
         </View>
       )}
-      {locked && inView && (
+      {locked && inView && !askedInDialog && (
         <ScrollBody>
           <Card className="w-full max-w-dialog gap-1 self-center">
             <Strong role="heading" aria-level={2} size="heading" className="text-center">
@@ -60,6 +65,11 @@ export function GuardedScreen({ action, footer, children, ...screen }: ScreenPro
 
 export function PinDialog({ onCancel }: { onCancel: () => void }): ReactElement {
   const { t } = useWords();
+  useLayoutEffect(() => {
+usePinDialogOpen.setState(true);
+return () => usePinDialogOpen.setState(false);
+}, []);
+
   return (
     <FormDialog title={t('pin.title')} onCancel={onCancel}>
       <PinChallenge />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View, type TextInputProps } from 'react-native';
+import { View, type TextInputProps } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
@@ -7,7 +7,7 @@ import { useClassInView } from '@/hooks/useClasses';
 import { useWords } from '@/hooks/useWords';
 import { classFault, classKey, MAX_CLASS_LENGTH } from '@/rules/class-names';
 
-const MOST_OFFERED = 12;
+const MOST_OFFERED = 8;
 
 interface ClassFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing' | 'testID'> {
   label: string;
@@ -35,11 +35,7 @@ export function ClassField(field: ClassFieldProps): ReactElement {
         error={fault && t('fault.tooLong', { max: MAX_CLASS_LENGTH })}
       />
       {offered.length > 0 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2"
-        >
+        <View className="flex-row flex-wrap gap-2">
           {offered.map((name) => (
             <Button
               key={name}
@@ -48,7 +44,7 @@ export function ClassField(field: ClassFieldProps): ReactElement {
               testID="known-class"
             />
           ))}
-        </ScrollView>
+        </View>
       )}
     </View>
   );

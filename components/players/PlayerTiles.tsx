@@ -18,7 +18,7 @@ import { TABLE_SIZE } from '@/rules/rotation';
 
 const LARGEST_CLASS = 40;
 /** The avatar, the gaps and the padding. */
-const WIDTH_AROUND_NAME = 68;
+const WIDTH_AROUND_NAME = 64;
 
 interface PlayerTilesProps {
   players: readonly Player[];
@@ -92,12 +92,15 @@ export function PlayerTiles({
   return (
     <ShowMore items={players} step={LARGEST_CLASS}>
       {(shown) => (
-        <View
-          role={several ? 'group' : 'radiogroup'}
-          aria-label={t('tab.Players')}
-          className="-m-1 flex-row flex-wrap"
-        >
-          {shown.map(tile)}
+        // Without the outer row, a phone stretches each tile to the height of the whole grid.
+        <View className="-m-1 flex-row items-start">
+          <View
+            role={several ? 'group' : 'radiogroup'}
+            aria-label={t('tab.Players')}
+            className="flex-1 flex-row flex-wrap"
+          >
+            {shown.map(tile)}
+          </View>
         </View>
       )}
     </ShowMore>

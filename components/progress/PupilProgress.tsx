@@ -9,7 +9,7 @@ import { asScorer, SCORER_TYPES, type ScorerType } from '@/rules/scorers';
 import { PupilLine } from './PupilLine';
 
 /** What the user has chosen to see. It lives in the route, where a URL can hold anything. */
-export interface PupilChoices {
+interface PupilChoices {
   scorer?: string;
   group?: string;
 }

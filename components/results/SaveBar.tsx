@@ -52,8 +52,15 @@ export function SaveBar({ sessions, scorer, onSaving }: SaveBarProps): ReactElem
             disabled={saving}
             onPress={() => setDiscarding(true)}
             testID="discard"
+            className="grow"
           />
-          <Button label={t('action.save')} disabled={saving} onPress={() => save()} testID="save" />
+          <Button
+            label={t('action.save')}
+            disabled={saving}
+            onPress={() => save()}
+            testID="save"
+            className="grow"
+          />
           <TextRoom atLeast={112}>
             <Button
               variant="solid"

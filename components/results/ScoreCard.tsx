@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Figure } from '@/components/shared/Figure';
@@ -20,12 +20,18 @@ export interface ReportProps {
   impacts?: readonly Impact[];
 }
 
+interface ScoreCardProps extends ReportProps {
+  testSuffix?: string;
+  children?: ReactNode;
+}
+
 /** The figure that the mode asks for, the other one, and how they are made. */
 export function ScoreCard({
   session,
   impacts,
   testSuffix = '',
-}: ReportProps & { testSuffix?: string }): ReactElement {
+  children,
+}: ScoreCardProps): ReactElement {
   const { t, say } = useWords();
   const { scorerType } = session;
   const main = metricOf(session);
@@ -61,6 +67,7 @@ export function ScoreCard({
         </Hint>
       )}
       <Claims session={session} />
+      {children}
     </Card>
   );
 }

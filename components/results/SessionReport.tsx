@@ -5,6 +5,7 @@ import { Screen, type ScreenProps } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { SidePanel } from '@/components/layout/SidePanel';
 import { Avatar } from '@/components/ui/Avatar';
+import { Hint } from '@/components/ui/Text';
 import { useAgainst } from '@/hooks/useOpponentName';
 import { usePlayer } from '@/hooks/usePlayers';
 import { useScreenShape } from '@/hooks/useScreenShape';
@@ -17,7 +18,7 @@ import { ResultMap } from './ResultMap';
 import { ScoreCard, type ReportProps } from './ScoreCard';
 
 /** The title, the score card and the bar of buttons, which stay in view with the map. */
-const HEIGHT_AROUND_MAP = 430;
+const HEIGHT_AROUND_MAP = 450;
 
 export interface ReportFrame extends Pick<ScreenProps, 'onBack' | 'footer'> {
   notices: ReactNode;
@@ -47,13 +48,8 @@ export function SessionReport({
   const { landscape } = useScreenShape();
   const player = usePlayer(session.playerId);
   const scorer = session.scorerType;
-  const subtitle = joinDetails(
-    player?.className,
-    t(`scorer.${scorer}.name`),
-    useAgainst(session),
-    say.timePlayed(session),
-    playedOn,
-  );
+  const subtitle = joinDetails(player?.className, t(`scorer.${scorer}.name`));
+  const circumstances = joinDetails(playedOn, say.timePlayed(session), useAgainst(session));
 
   const figures = (
     <Screen
@@ -65,7 +61,9 @@ export function SessionReport({
     >
       <ScrollBody>
         {notices}
-        <ScoreCard session={session} impacts={impacts} />
+        <ScoreCard session={session} impacts={impacts}>
+          <Hint testID="circumstances">{circumstances}</Hint>
+        </ScoreCard>
         {!landscape && <ResultMap session={session} impacts={impacts} leaves={HEIGHT_AROUND_MAP} />}
         <KindTotals session={session} impacts={impacts} />
         <Advice scorer={scorer} sessions={[session]} />

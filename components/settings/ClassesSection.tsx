@@ -18,8 +18,6 @@ function ClassRow({ className }: { className: string }): ReactElement {
   const count = useAllPlayers().filter(
     (player) => classOf(player) === className && !player.deleted,
   ).length;
-  // Held here, because a menu's dialog is taken down while the app is locked.
-  const [newName, setNewName] = useState(className);
   const name = say.className(className);
   const isClass = className !== NO_CLASS;
   const renaming = isClass ? t('classes.rename', { name }) : t('classes.giveOne');
@@ -29,18 +27,7 @@ function ClassRow({ className }: { className: string }): ReactElement {
       id: 'rename-class',
       icon: 'edit',
       label: renaming,
-      dialog: (close) => (
-        <RenameClassForm
-          title={renaming}
-          current={className}
-          typed={newName}
-          onType={setNewName}
-          onClose={() => {
-            setNewName(className);
-            close();
-          }}
-        />
-      ),
+      dialog: (close) => <RenameClassForm title={renaming} current={className} onClose={close} />,
     },
     {
       id: 'erase-class',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { ClassField } from '@/components/players/ClassField';
 import { FormDialog } from '@/components/shared/FormDialog';
@@ -10,20 +10,13 @@ import { classFault, classNames, matchClass } from '@/rules/class-names';
 interface RenameClassFormProps {
   title: string;
   current: string;
-  typed: string;
-  onType: (typed: string) => void;
   onClose: () => void;
 }
 
-export function RenameClassForm({
-  title,
-  current,
-  typed,
-  onType,
-  onClose,
-}: RenameClassFormProps): ReactElement {
+export function RenameClassForm({ title, current, onClose }: RenameClassFormProps): ReactElement {
   const { t } = useWords();
   const { renameClass } = useServices();
+  const [typed, setTyped] = useState(current);
   const others = classNames(useAllPlayers()).filter((name) => name !== current);
   const name = classFault(typed) ? undefined : matchClass(typed, others);
   const merges = others.some((other) => other === name);
@@ -50,7 +43,7 @@ export function RenameClassForm({
         label={t('classes.newName')}
         value={typed}
         warning={merges ? t('classes.willMerge', { name }) : undefined}
-        onChangeText={onType}
+        onChangeText={setTyped}
         onSubmitEditing={submit}
         testID="class-name"
       />

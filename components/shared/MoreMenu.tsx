@@ -1,9 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 
 import { GuardedDialog } from '@/components/pin/Guarded';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Overlay } from '@/components/ui/Overlay';
+import { Concealed, Overlay } from '@/components/ui/Overlay';
 import { Sheet } from '@/components/ui/Sheet';
 import { useWords } from '@/hooks/useWords';
 
@@ -31,7 +31,8 @@ export function MenuSheet({
   onClose,
 }: MenuProps & { onClose: () => void }): ReactElement {
   const [chosenId, setChosenId] = useState<string>();
-  const chosen = items.find(({ id }) => id === chosenId);
+  const chosen = items.filter((item) => 'dialog' in item).find(({ id }) => id === chosenId);
+  const screenLocked = use(Concealed);
 
   function choose(item: MenuItem): void {
     if ('dialog' in item) return setChosenId(item.id);
@@ -39,30 +40,37 @@ export function MenuSheet({
     item.onPress();
   }
 
+  const sheet = (
+    <Sheet title={title} onClose={onClose}>
+      <RowGroup>
+        {items.map((item) => (
+          <Row
+            key={item.id}
+            title={item.label}
+            subtitle={item.detail}
+            tone={item.destructive ? 'danger' : 'ink'}
+            leading={<Icon name={item.icon} tone={item.destructive ? 'danger' : 'primary'} />}
+            onPress={() => choose(item)}
+            testID={item.id}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+
+  // If its screen locks, the menu asks for the PIN in place: hiding it would drop what was typed.
   return (
-    <Overlay onDismiss={onClose}>
-      {chosen && 'dialog' in chosen ? (
-        <GuardedDialog guarded={!!chosen.guarded} onCancel={onClose}>
-          {chosen.dialog(onClose)}
+    <Concealed value={false}>
+      <Overlay onDismiss={onClose}>
+        <GuardedDialog
+          key={chosenId}
+          guarded={screenLocked || !!chosen?.guarded}
+          onCancel={onClose}
+        >
+          {chosen ? chosen.dialog(onClose) : sheet}
         </GuardedDialog>
-      ) : (
-        <Sheet title={title} onClose={onClose}>
-          <RowGroup>
-            {items.map((item) => (
-              <Row
-                key={item.id}
-                title={item.label}
-                subtitle={item.detail}
-                tone={item.destructive ? 'danger' : 'ink'}
-                leading={<Icon name={item.icon} tone={item.destructive ? 'danger' : 'primary'} />}
-                onPress={() => choose(item)}
-                testID={item.id}
-              />
-            ))}
-          </RowGroup>
-        </Sheet>
-      )}
-    </Overlay>
+      </Overlay>
+    </Concealed>
   );
 }
 

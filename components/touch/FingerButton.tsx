@@ -48,8 +48,7 @@ export function FingerButton({ effect, prepare, ...props }: FingerButtonProps): 
       role="button"
       aria-disabled={!effect}
       onAccessibilityTap={pressWithoutFinger}
-      // Its content changes, and a thumb must not come to rest on a view that then goes away.
-      style={{ pointerEvents: 'box-only', ...(held && { opacity: 0.6 }) }}
+      style={held && { opacity: 0.6 }}
       {...{ onClick }}
       {...props}
     />

@@ -36,6 +36,7 @@ export const progress = {
   marks: {
     subtitle: 'Balls on target',
     period: 'Period',
+    zoneSize: 'zone {{size}}',
     lastSessions: 'Last {{total}} sessions',
     target: 'Zone size marked',
     strays: 'Sessions on another zone size, or with other kinds of ball, are not counted.',

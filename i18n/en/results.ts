@@ -42,9 +42,9 @@ export const results = {
       other_one: '{{count}} lost on the table or not tapped',
       other_other: '{{count}} lost on the table or not tapped',
     },
-    goalReached: 'Goal reached: {{goal}} of {{balls}}',
-    goalMissed: 'Goal not reached: {{goal}} of {{balls}}',
-    wins: '{{name}} wins, {{high}} to {{low}}',
+    goalReached: 'Goal reached ({{goal}} needed)',
+    goalMissed: 'Goal not reached ({{goal}} needed)',
+    wins: '{{name}} wins, {{high}}\u00a0to\u00a0{{low}}',
     draw: 'A draw: {{high}} each',
     decidedBy: {
       bonusDuration: 'on bonus score',

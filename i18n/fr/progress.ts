@@ -39,6 +39,7 @@ export const progress: typeof english = {
   marks: {
     subtitle: 'Balles réussies',
     period: 'Période',
+    zoneSize: 'zone {{size}}',
     lastSessions: '{{total}} derniers passages',
     target: 'Taille de zone évaluée',
     strays:

@@ -44,9 +44,9 @@ export const results: typeof english = {
       other_one: '{{count}} perdu sur la table ou sans position',
       other_other: '{{count}} perdus sur la table ou sans position',
     },
-    goalReached: 'Objectif atteint : {{goal}} sur {{balls}}',
-    goalMissed: 'Objectif non atteint : {{goal}} sur {{balls}}',
-    wins: '{{name}} gagne, {{high}} à {{low}}',
+    goalReached: 'Objectif atteint (il en fallait {{goal}})',
+    goalMissed: 'Objectif non atteint (il en fallait {{goal}})',
+    wins: '{{name}} gagne, {{high}} à {{low}}',
     draw: 'Égalité : {{high}} partout',
     decidedBy: {
       bonusDuration: 'au score bonus',

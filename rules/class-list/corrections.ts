@@ -11,7 +11,7 @@ export interface Corrections {
   typedClass: string;
   /** By column index, over the guess. */
   roles: Readonly<Record<number, ColumnRole>>;
-  /** By row key. An edit gives the row's name and class, and wins over everything. */
+  /** By row key. An edit's name, and its class if it has one, win over everything. */
   edits: Readonly<Record<string, PlayerDraft>>;
   /** By row key, over the default. */
   ticks: Readonly<Record<string, boolean>>;
@@ -36,9 +36,10 @@ export function applyCorrections(
   }));
   const pupils = listed.map((pupil): Pupil => {
     const edit = edits[pupil.key];
-    if (!edit) return { ...pupil, className: typed ?? pupil.className, isEdited: false };
-    const [name, className] = [tidy(edit.name), spell(edit.className ?? '')];
-    return { ...pupil, name, className, doubt: undefined, isEdited: true };
+    const className =
+      edit?.className === undefined ? (typed ?? pupil.className) : spell(edit.className);
+    if (!edit) return { ...pupil, className, isEdited: false };
+    return { ...pupil, name: tidy(edit.name), className, doubt: undefined, isEdited: true };
   });
   return { pupils, listClasses: classNames(listed) };
 }

@@ -125,6 +125,6 @@ test('Start and the duration stay in view with 36 pupils', async ({ page }) => {
   await page.setViewportSize(TABLET);
   await expect(find(page, 'duration')).toBeInViewport({ ratio: 1 });
   await tap(find(page, 'player-tile').last());
-  await expect(text(page, 'Play long · 4 min')).toBeInViewport({ ratio: 1 });
+  await expect(find(page, 'duration')).toBeInViewport({ ratio: 1 });
   await expect(find(page, 'start')).toBeInViewport({ ratio: 1 });
 });

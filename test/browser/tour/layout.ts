@@ -19,10 +19,8 @@ export function layoutFaults(page: Page) {
     for (const text of shown('[dir=auto]:not(input, textarea)')) {
       const box = text.getBoundingClientRect();
       const parent = text.parentElement!.getBoundingClientRect();
-      const scrollsSideways = text.closest('[data-testid=paste-column], [data-testid=known-class]');
       if (text.scrollWidth > text.clientWidth) report('cut', text);
-      if (!scrollsSideways && (box.left < -1 || box.right > innerWidth + 1))
-        report('off the screen', text);
+      if (box.left < -1 || box.right > innerWidth + 1) report('off the screen', text);
       if (
         box.left < parent.left - 2 ||
         box.right > parent.right + 2 ||
