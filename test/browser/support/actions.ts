@@ -100,7 +100,7 @@ export async function resume(page: Page) {
 
 /** On the topmost keypad: a dialog may ask for the PIN above a screen that has locked. */
 export async function typePin(page: Page, pin: string) {
-  for (const digit of pin) await tap(find(page, `key-${digit}`).last());
+  for (const digit of pin) await press(page, `key-${digit}`);
 }
 
 /** Pastes into the field that has the focus, from the real clipboard. */
