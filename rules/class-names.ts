@@ -20,7 +20,10 @@ export function classFault(className: string): 'tooLong' | undefined {
 
 export function classNames(players: readonly InClass[]): string[] {
   const names = new Set(players.map((player) => player.className));
-  return [...names].filter((name) => name !== undefined).sort(alphabetically);
+  return alphabetically(
+    [...names].filter((name) => name !== undefined),
+    String,
+  );
 }
 
 /** The classes, then `NO_CLASS` if anyone has none. */

@@ -44,7 +44,7 @@ export function hasNamesake(draft: PlayerDraft, players: readonly Player[]): boo
 }
 
 export function sortedByName(players: readonly Player[]): Player[] {
-  return [...players].sort((a, b) => alphabetically(a.name, b.name));
+  return alphabetically(players, ({ name }) => name);
 }
 
 /** Those to choose from, by name: one class, or everyone while they are few. */

@@ -24,10 +24,30 @@ export function lengthOf(text: string): number {
   return Array.from(text).length;
 }
 
-let collator: Intl.Collator | undefined;
+// Letters whose stroke or ligature is no accent, so that `plain` leaves them as they are.
+const SORTED_AS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+};
 
-export function alphabetically(a: string, b: string): number {
-  // One collator, made when first needed: building one is slow on Hermes.
-  collator ??= new Intl.Collator('fr', { numeric: true });
-  return collator.compare(a, b);
+const sortKey = (text: string): string =>
+  plain(text)
+    .replace(/[æđıłøœß]/g, (letter) => SORTED_AS[letter] ?? letter)
+    .replaceAll('’', "'")
+    .replace(/\d+/g, (digits) => digits.padStart(8, '0'));
+
+/** Whatever the case and accents, with 2 before 10. `Intl.Collator` is slow to start and to run. */
+export function alphabetically<Item>(
+  items: readonly Item[],
+  textOf: (item: Item) => string,
+): Item[] {
+  return items
+    .map((item) => ({ item, key: sortKey(textOf(item)) }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ item }) => item);
 }

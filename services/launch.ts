@@ -6,7 +6,7 @@ import { NewerFormatError } from './storage/storage';
 
 export type LaunchObstacle = 'otherTab' | 'newerData' | 'noStorage';
 
-type Launch =
+export type Launch =
   | { stage: 'opening' }
   | { stage: 'open'; services: Services }
   | { stage: 'blocked'; obstacle: LaunchObstacle; retry?: () => void };

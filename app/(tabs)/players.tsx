@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { TabScreen } from '@/app/routes';
@@ -40,6 +40,11 @@ export function PlayersTab({ navigation }: TabScreen<'Players'>): ReactElement {
     toast({ message: t('players.added', { name: player.name }) });
     if (filter !== undefined) setFilter(classOf(player));
   }
+
+  const open = useCallback(
+    ({ id }: Player) => navigation.navigate('Progress', { playerId: id }),
+    [navigation],
+  );
 
   function pasteList(): void {
     // A filter left on would hide the class that is about to be added.
@@ -91,7 +96,7 @@ export function PlayersTab({ navigation }: TabScreen<'Players'>): ReactElement {
             <RosterRow
               player={item}
               sessionCount={sessionsByPlayer.get(item.id)?.length ?? 0}
-              onOpen={({ id }) => navigation.navigate('Progress', { playerId: id })}
+              onOpen={open}
             />
           </RowGroupSlice>
         )}

@@ -40,7 +40,8 @@ function LatestBall({ names }: LiveStatusProps): string {
     });
   }
 
-  const status = useBout(describe) ?? '';
+  const open = useBout((bout) => bout);
+  const status = open ? describe(open) : '';
   // A phone's screen reader ignores aria-live.
   useEffect(() => AccessibilityInfo.announceForAccessibility(status), [status]);
   return status;

@@ -10,7 +10,9 @@ interface ReadingProps {
 }
 
 function useReading(side: number, read: (tally: Tally) => string): string {
-  return useBout((bout) => read(tallyOf(bout.scorerType, ballsOf(bout, side)))) ?? '';
+  const scorer = useBout(({ scorerType }) => scorerType);
+  const balls = useBout((bout) => bout.balls);
+  return scorer && balls ? read(tallyOf(scorer, ballsOf({ balls }, side))) : '';
 }
 
 export function ScoreReading({ side }: ReadingProps): string {

@@ -1,26 +1,31 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ScrollBody } from '@/components/layout/ScrollBody';
+import { ListBody } from '@/components/layout/ListBody';
 import { TextRoom } from '@/components/layout/TextRoom';
 import { ClassPicker } from '@/components/players/ClassPicker';
 import { EmptyMessage } from '@/components/shared/EmptyMessage';
 import { Notice } from '@/components/shared/Notice';
 import { PlayButton } from '@/components/shared/PlayButton';
+import { RowGroupSlice } from '@/components/shared/RowGroup';
 import { TextScale } from '@/components/ui/TextScale';
 import { useMarks } from '@/hooks/useMarks';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useWords } from '@/hooks/useWords';
 import { startedOn, type Day } from '@/rules/days';
-import type { MarkScope } from '@/rules/marks';
+import type { MarkColumn, MarkScope } from '@/rules/marks';
+import type { Player } from '@/rules/players';
 import { SCORER_TYPES, type ScorerType } from '@/rules/scorers';
 
 import { LevelLegend } from './LevelBadge';
 import { LevelsButton } from './LevelsButton';
-import { MarkHeadings, MarkTable } from './MarkTable';
+import { MarkHeadings, MarkLine } from './SheetLines';
 import { PeriodPicker } from './PeriodPicker';
 import { TargetPickers } from './TargetPickers';
 import { UnscoredPupils } from './UnscoredPupils';
+
+/** The list's first item, which sticks to the top while the controls above it scroll away. */
+const HEADINGS = { id: 'headings' };
 
 type ColumnScope = MarkScope & { scorer: ScorerType };
 
@@ -55,57 +60,65 @@ export function MarkSheet({
   const marked = pupils.filter(({ id }) => columns.some(({ marks }) => marks.has(id)));
   const unscored = pupils.filter((pupil) => !marked.includes(pupil));
 
+  const scopeOf = ({ scorer, target }: MarkColumn): ColumnScope => ({ scorer, target, day });
+
+  const controls = (
+    <View className="flex-row flex-wrap gap-2 py-1">
+      <ClassPicker />
+      <TextRoom atLeast={128}>
+        <PeriodPicker sessions={sessions} day={day} onChoose={setDay} />
+      </TextRoom>
+      <LevelsButton className={className} />
+    </View>
+  );
+  const line = (pupil: Player): ReactElement => (
+    <RowGroupSlice first={pupil === marked[0]} last={pupil === marked.at(-1)}>
+      <MarkLine
+        pupil={pupil}
+        columns={columns}
+        onOpenPupil={() => onOpenPupil(pupil.id)}
+        onOpenMark={(column) => onOpenMark({ ...scopeOf(column), playerId: pupil.id })}
+      />
+    </RowGroupSlice>
+  );
+  const headings = (
+    <MarkHeadings columns={columns} onOpen={(column) => onOpenColumn(scopeOf(column))} />
+  );
+  const notes = (
+    <View className="gap-3 pt-3">
+      <UnscoredPupils
+        title={t(day ? 'marks.unscoredThatDay' : 'marks.unscored', { count: unscored.length })}
+        pupils={unscored}
+      />
+      {!wide && allMarks.some(({ level }) => level) && <LevelLegend />}
+      {allMarks.some(({ strays }) => strays.length > 0) && (
+        <Notice tone="clay" icon="error-outline" message={t('marks.strays')} />
+      )}
+      <TargetPickers
+        columns={columns}
+        onChoose={(scorer, target) => setTargets({ ...targets, [scorer]: target })}
+      />
+    </View>
+  );
+  const noMarks = (
+    <EmptyMessage
+      icon="table-chart"
+      title={t('marks.empty.title')}
+      message={t('marks.empty.message')}
+    >
+      <PlayButton onPress={onPlay} />
+    </EmptyMessage>
+  );
+
   return (
     <TextScale max={1.15}>
-      <ScrollBody stickyHeaderIndices={[1]}>
-        <View className="flex-row flex-wrap gap-2">
-          <ClassPicker />
-          <TextRoom atLeast={128}>
-            <PeriodPicker sessions={sessions} day={day} onChoose={setDay} />
-          </TextRoom>
-          <LevelsButton className={className} />
-        </View>
-        <MarkHeadings
-          columns={columns}
-          onOpen={({ scorer, target }) => onOpenColumn({ scorer, target, day })}
-        />
-        {columns.length > 0 ? (
-          <View className="-mt-3">
-            <MarkTable
-              pupils={marked}
-              columns={columns}
-              onOpenPupil={({ id }) => onOpenPupil(id)}
-
-              onOpenMark={({ scorer, target }, { id }) =>
-                onOpenMark({ scorer, target, day, playerId: id })
-              }
-            >
-              <UnscoredPupils
-                title={t(day ? 'marks.unscoredThatDay' : 'marks.unscored', {
-                  count: unscored.length,
-                })}
-                pupils={unscored}
-              />
-            </MarkTable>
-          </View>
-        ) : (
-          <EmptyMessage
-            icon="table-chart"
-            title={t('marks.empty.title')}
-            message={t('marks.empty.message')}
-          >
-            <PlayButton onPress={onPlay} />
-          </EmptyMessage>
-        )}
-        {!wide && allMarks.some(({ level }) => level) && <LevelLegend />}
-        {allMarks.some(({ strays }) => strays.length > 0) && (
-          <Notice tone="clay" icon="error-outline" message={t('marks.strays')} />
-        )}
-        <TargetPickers
-          columns={columns}
-          onChoose={(scorer, target) => setTargets({ ...targets, [scorer]: target })}
-        />
-      </ScrollBody>
+      <ListBody<Player | typeof HEADINGS>
+        data={[HEADINGS, ...marked]}
+        renderItem={({ item }) => ('name' in item ? line(item) : headings)}
+        stickyHeaderIndices={[1]}
+        ListHeaderComponent={controls}
+        ListFooterComponent={columns.length > 0 ? notes : noMarks}
+      />
     </TextScale>
   );
 }

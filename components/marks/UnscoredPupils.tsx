@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Row } from '@/components/shared/Row';
+import { RowGroup } from '@/components/shared/RowGroup';
 import { Icon } from '@/components/ui/Icon';
 import type { Player } from '@/rules/players';
 
@@ -14,14 +15,16 @@ export function UnscoredPupils({ title, pupils }: UnscoredPupilsProps): ReactNod
   const [open, setOpen] = useState(false);
   return (
     pupils.length > 0 && (
-      <Row
-        tone="muted"
-        title={title}
-        subtitle={open ? pupils.map(({ name }) => name).join('\n') : undefined}
-        trailing={<Icon name={open ? 'expand-less' : 'expand-more'} />}
-        onPress={() => setOpen(!open)}
-        testID="unscored"
-      />
+      <RowGroup>
+        <Row
+          tone="muted"
+          title={title}
+          subtitle={open ? pupils.map(({ name }) => name).join('\n') : undefined}
+          trailing={<Icon name={open ? 'expand-less' : 'expand-more'} />}
+          onPress={() => setOpen(!open)}
+          testID="unscored"
+        />
+      </RowGroup>
     )
   );
 }

@@ -32,7 +32,7 @@ export function GuardedBody({ children }: { children: ReactNode }): ReactElement
   const locked = useLocked();
   const hasOpened = useHasOpened(locked);
   const inView = useIsFocused();
-const askedInDialog = usePinDialogOpen();
+  const askedInDialog = usePinDialogOpen();
   return (
     <>
       {hasOpened && (
@@ -66,9 +66,9 @@ export function GuardedScreen({ action, footer, children, ...screen }: ScreenPro
 export function PinDialog({ onCancel }: { onCancel: () => void }): ReactElement {
   const { t } = useWords();
   useLayoutEffect(() => {
-usePinDialogOpen.setState(true);
-return () => usePinDialogOpen.setState(false);
-}, []);
+    usePinDialogOpen.setState(true);
+    return () => usePinDialogOpen.setState(false);
+  }, []);
 
   return (
     <FormDialog title={t('pin.title')} onCancel={onCancel}>

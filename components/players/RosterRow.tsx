@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Confirmation } from '@/components/shared/Confirmation';
 import { MoreMenu, type MenuItem } from '@/components/shared/MoreMenu';
@@ -17,7 +17,11 @@ interface RosterRowProps {
   onOpen: (player: Player) => void;
 }
 
-export function RosterRow({ player, sessionCount, onOpen }: RosterRowProps): ReactElement {
+export const RosterRow = memo(function RosterRow({
+  player,
+  sessionCount,
+  onOpen,
+}: RosterRowProps): ReactElement {
   const { t } = useWords();
   const { players } = useServices();
   const { name } = player;
@@ -58,4 +62,4 @@ export function RosterRow({ player, sessionCount, onOpen }: RosterRowProps): Rea
       testID="player-row"
     />
   );
-}
+});
