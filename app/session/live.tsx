@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useBoutPlan } from '@/components/live/bout-plan';
 import { LeaveQuestion } from '@/components/live/LeaveQuestion';
@@ -22,6 +22,11 @@ export function Live(): ReactNode {
 
   // The last pupil's "Saved" would hide the buttons.
   useEffect(() => toast(), [toast]);
+
+  // After a name was typed, a browser would look for a place for its caret on every ball.
+  useEffect(() => {
+    if (Platform.OS === 'web') getSelection()?.removeAllRanges();
+  }, []);
 
   if (!plan?.sides[0]) return null;
   return (
