@@ -85,7 +85,7 @@ export function TwoPlayerBoard({ plan }: { plan: BoutPlan }): ReactElement {
       <View
         className={`flex-row items-center justify-between gap-2 px-3 ${tablet ? 'py-2' : 'py-0.5'}`}
       >
-        {landscape ? score(first) : <SwapEndsButton />}
+        {landscape ? score(first) : <SwapEndsButton className="shrink" />}
         {clock}
         {landscape ? score(second) : <EndButton />}
       </View>

@@ -19,8 +19,8 @@ import { SCORER_TYPES, type ScorerType } from '@/rules/scorers';
 
 import { LevelLegend } from './LevelBadge';
 import { LevelsButton } from './LevelsButton';
-import { MarkHeadings, MarkLine } from './SheetLines';
 import { PeriodPicker } from './PeriodPicker';
+import { MarkHeadings, MarkLine } from './SheetLines';
 import { TargetPickers } from './TargetPickers';
 import { UnscoredPupils } from './UnscoredPupils';
 

@@ -17,8 +17,10 @@ import type { Player } from '@/rules/players';
 import { TABLE_SIZE } from '@/rules/rotation';
 
 const LARGEST_CLASS = 40;
-/** The avatar, the gaps and the padding. */
-const WIDTH_AROUND_NAME = 64;
+const PADDING = 22;
+const DISC_ROOM = 42;
+/** The longest word that fits beside the disc on most screens. */
+const WORD_ROOM = 96;
 
 interface PlayerTilesProps {
   players: readonly Player[];
@@ -30,7 +32,7 @@ interface PlayerTilesProps {
   tileTestID?: string;
 }
 
-/** Pupils to choose from. A tile whose name would break takes more of its row. */
+/** Pupils to choose from. Rather than break, a long name takes the disc's place, then more of its row. */
 export function PlayerTiles({
   players,
   chosenIds,
@@ -40,27 +42,31 @@ export function PlayerTiles({
   tileTestID = 'player-tile',
 }: PlayerTilesProps): ReactElement {
   const { t, say } = useWords();
-  const { tablet } = useScreenShape();
+  const { tablet, landscape } = useScreenShape();
   const scale = useTextScale();
   const mixesClasses = new Set(players.map(classOf)).size > 1;
-  const share = tablet && players.length > TABLE_SIZE.max ? 'min-w-[33.3%]' : 'min-w-[50%]';
+  const share =
+    tablet && landscape && players.length > TABLE_SIZE.max ? 'min-w-[33.3%]' : 'min-w-[50%]';
 
   function tile(player: Player): ReactElement {
     const name = say.player(player);
     const caption = joinDetails(mixesClasses && player.className, captionOf?.(player));
     const chosen = chosenIds.includes(player.id);
+    const wordWidth =
+      Math.max(longestWordWidth(name, 'small'), longestWordWidth(caption, 'caption')) * scale;
+    const withDisc = wordWidth <= WORD_ROOM;
+    const disc = chosen ? (
+      <Icon name="check-circle" tone="primary" size={36} />
+    ) : (
+      <Avatar name={player.name} />
+    );
     const className =
       'min-h-14 grow flex-row items-center gap-1.5 py-1 pl-2 pr-1 active:opacity-60';
     return (
       <View
         key={player.id}
         className={`max-w-full p-1 ${share}`}
-        style={{
-          width:
-            Math.max(longestWordWidth(name, 'small'), longestWordWidth(caption, 'caption')) *
-              scale +
-            WIDTH_AROUND_NAME,
-        }}
+        style={{ width: wordWidth + PADDING + (withDisc ? DISC_ROOM : 0) }}
       >
         <Checkable
           role={several ? 'checkbox' : 'radio'}
@@ -69,11 +75,7 @@ export function PlayerTiles({
           testID={tileTestID}
           className={cardStyle({ chosen, className })}
         >
-          {chosen ? (
-            <Icon name="check-circle" tone="primary" size={36} />
-          ) : (
-            <Avatar name={player.name} />
-          )}
+          {withDisc && disc}
           <View className="flex-1">
             <Strong size="small" className="text-left">
               {name}

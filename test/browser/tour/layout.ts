@@ -12,7 +12,8 @@ export function layoutFaults(page: Page) {
       faults.push(`${fault}: ${element.ariaLabel ?? element.innerText}`);
 
     for (const control of shown('button, a, input, textarea, [aria-checked], [role=slider]')) {
-      const { width, height } = control.getBoundingClientRect();
+      const { width, height, right } = control.getBoundingClientRect();
+      if (right > innerWidth + 1 && control.innerText) report('off the screen', control);
       if (Math.min(width, height) < 47.5) report('under 48 points', control);
     }
 

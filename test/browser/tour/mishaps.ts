@@ -37,7 +37,7 @@ export async function mishaps({ page, language, t, stop }: Visit) {
 
   await page.addInitScript(() => {
     // Players cannot be sorted, and React's report of it is expected.
-    Reflect.deleteProperty(String.prototype, 'normalize');
+    Reflect.deleteProperty(String.prototype, 'replaceAll');
     console.error = () => undefined;
   });
   await openInto('crash');

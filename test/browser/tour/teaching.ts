@@ -55,7 +55,7 @@ export async function marks(visit: Visit) {
   await pressEach(page, 'cancel', 'column-rear');
   await stop('mark column');
   await press(page, 'back');
-  await tap(find(page, 'sheet-row').filter({ hasText: 'RAKOTOMALALA' }).getByTestId('cell-rear'));
+  await tap(find(page, 'cell-rear').first());
   await stop('mark');
 }
 
