@@ -22,7 +22,7 @@ const kindStyle = variants({
       miss: 'border-danger bg-danger-tint',
       disabled: 'border-line-subtle bg-line-subtle',
     },
-    tablet: { false: 'min-h-14', true: 'min-h-20' },
+    tablet: { false: 'min-h-14', true: 'min-h-16' },
   },
 });
 

@@ -83,7 +83,7 @@ export function TwoPlayerBoard({ plan }: { plan: BoutPlan }): ReactElement {
   return (
     <>
       <View
-        className={`flex-row items-center justify-between gap-2 px-3 ${tablet ? 'py-2' : 'py-0.5'}`}
+        className={`flex-row items-center justify-between gap-2 px-3 ${tablet ? 'py-1' : 'py-0.5'}`}
       >
         {landscape ? score(first) : <SwapEndsButton className="shrink" />}
         {clock}
