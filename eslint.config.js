@@ -19,7 +19,7 @@ const FOLDERS = [
 const APP_FOLDERS = FOLDERS.slice(0, FOLDERS.indexOf('dev'));
 
 const BANNED_EVERYWHERE = [
-  { regex: '^\\.\\./', message: 'Import from "@/…", so that the layers can be checked.' },
+  { regex: '^\\.\\./', message: 'Import from "@/…", so that imports between folders can be checked.' },
   {
     regex: '^(date-fns|date-fns/locale|@expo/vector-icons|@expo-google-fonts/[^/]+)$',
     message: 'Import each part by its own path: the barrel bloats the bundle.',
@@ -38,7 +38,7 @@ function layer(folder, { values = [], types = [], pure = false, files = [`${fold
     ...(pure ? [FRAMEWORKS] : []),
     {
       regex: `^@/(?!(${allowed})(/|$))(${FOLDERS.join('|')})(/|$)`,
-      message: 'See the layers in docs/architecture.md.',
+      message: 'See "Folders" in docs/architecture.md.',
     },
     ...types.map((name) => ({ regex: `^@/${name}/`, allowTypeImports: true })),
   ];
