@@ -19,7 +19,10 @@ const FOLDERS = [
 const APP_FOLDERS = FOLDERS.slice(0, FOLDERS.indexOf('dev'));
 
 const BANNED_EVERYWHERE = [
-  { regex: '^\\.\\./', message: 'Import from "@/…", so that imports between folders can be checked.' },
+  {
+    regex: '^\\.\\./',
+    message: 'Import from "@/…", so that imports between folders can be checked.',
+  },
   {
     regex: '^(date-fns|date-fns/locale|@expo/vector-icons|@expo-google-fonts/[^/]+)$',
     message: 'Import each part by its own path: the barrel bloats the bundle.',
