@@ -16,10 +16,13 @@ interface LiveMarksProps {
   projection: Projection;
 }
 
-/** A side's balls, but for the last few. */
+/** Where the last few balls begin. */
+const firstRecent = (balls: readonly LoggedBall[]): number =>
+  Math.trunc((balls.length - 1) / BATCH) * BATCH;
+
 function olderBalls(bout: Bout, side: number): LoggedBall[] {
   const balls = ballsOf(bout, side);
-  return balls.slice(0, Math.trunc((balls.length - 1) / BATCH) * BATCH);
+  return balls.slice(0, firstRecent(balls));
 }
 
 function OlderMarks({ side, projection }: LiveMarksProps): ReactElement {
@@ -29,12 +32,12 @@ function OlderMarks({ side, projection }: LiveMarksProps): ReactElement {
 
 function RecentMarks({ side, projection }: LiveMarksProps): ReactElement {
   const log = useBout(({ balls }) => balls) ?? [];
-  const olderCount = useBout((bout) => olderBalls(bout, side).length);
+
   const balls = ballsOf({ balls: log }, side);
   const latest = log.at(-1);
   return (
     <>
-      <BallMarks balls={balls.slice(olderCount)} projection={projection} />
+      <BallMarks balls={balls.slice(firstRecent(balls))} projection={projection} />
       <UntappedMisses
         count={balls.filter((ball) => isMiss(ball.kind) && !hasPosition(ball)).length}
       />
@@ -50,7 +53,7 @@ export function LiveMarks(props: LiveMarksProps): ReactElement {
       <TableCanvas projection={props.projection}>
         <OlderMarks {...props} />
       </TableCanvas>
-      <TableCanvas projection={props.projection}>
+      <TableCanvas changing projection={props.projection}>
         <RecentMarks {...props} />
       </TableCanvas>
     </>

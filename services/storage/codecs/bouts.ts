@@ -9,7 +9,7 @@ function encodeBout({ measuredAt, ...bout }: Bout): unknown {
   return {
     ...bout,
     elapsedMs: Math.floor(bout.elapsedMs),
-    balls: bout.balls.map((ball) => [ball.hitter, Number(ball.named)].concat(encodeBall(ball))),
+    balls: bout.balls.map((ball) => [ball.hitter, Number(ball.named), ...encodeBall(ball)]),
   };
 }
 
