@@ -51,3 +51,7 @@ it('leaves a smash off the table with Lost', () => {
     { kind: 'smashLost', ...LONG },
   ]);
 });
+
+it.each([NaN, Infinity])('records no ball for a tap at %d', (x) => {
+  expect(running('rear', [{ x, y: 0.5 }]).balls).toEqual([]);
+});

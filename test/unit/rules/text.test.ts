@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { tidy } from '@/rules/text';
+import { alphabetically, tidy } from '@/rules/text';
 import { forAll } from '@/test/unit/support/properties';
 
 it.each([
@@ -28,4 +28,12 @@ it('finds nothing more to tidy a second time', () => {
   forAll(fc.string({ unit: fc.constantFrom(...'e é\t\u0301\u200b\u200d\u0085🏓') }), (text) => {
     expect(tidy(tidy(text))).toBe(tidy(text));
   });
+});
+
+it.each([
+  ['case and accents', ['adam', 'Élise', 'EMMA', 'Zoé']],
+  ['strokes and ligatures', ['Đặng', 'Eva', 'Łucja', 'Mia', 'Œdipe', 'Olga', 'Øyvind', 'Paul']],
+  ['numbers', ['2nde 2', '2nde 10', '4B', '10A']],
+])('sorts names whatever their %s', (_, sorted) => {
+  expect(alphabetically(sorted.toReversed(), (name) => name)).toEqual(sorted);
 });
