@@ -34,7 +34,7 @@ const FRAMEWORKS = {
 };
 
 /** Lets `folder` import only itself and `values`, plus the types of `types`. */
-function layer(folder, { values = [], types = [], pure = false, files = [`${folder}/**`] }) {
+function importsOf(folder, { values = [], types = [], pure = false, files = [`${folder}/**`] }) {
   const allowed = [folder, ...values, ...types].join('|');
   const patterns = [
     ...BANNED_EVERYWHERE,
@@ -96,20 +96,20 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes has none.' }],
     },
   },
-  layer('rules', { pure: true }),
-  layer('constants', { types: ['rules'] }),
-  layer('i18n', { types: ['rules'] }),
-  layer('assets', { types: ['rules'] }),
-  layer('services', { values: ['rules'], pure: true }),
-  layer('device', { values: ['services/ports', 'assets'] }),
-  layer('hooks', { values: ['services', 'rules', 'constants', 'i18n'] }),
-  layer('components', {
+  importsOf('rules', { pure: true }),
+  importsOf('constants', { types: ['rules'] }),
+  importsOf('i18n', { types: ['rules'] }),
+  importsOf('assets', { types: ['rules'] }),
+  importsOf('services', { values: ['rules'], pure: true }),
+  importsOf('device', { values: ['services/ports', 'assets'] }),
+  importsOf('hooks', { values: ['services', 'rules', 'constants', 'i18n'] }),
+  importsOf('components', {
     values: ['hooks', 'rules', 'constants', 'i18n', 'assets'],
     types: ['services'],
   }),
-  layer('app', { values: APP_FOLDERS.filter((folder) => folder !== 'device') }),
-  layer('app', { values: APP_FOLDERS, files: ['index.tsx'] }),
-  layer('dev', { values: [...APP_FOLDERS, 'test/stand-ins'] }),
+  importsOf('app', { values: APP_FOLDERS.filter((folder) => folder !== 'device') }),
+  importsOf('app', { values: APP_FOLDERS, files: ['index.tsx'] }),
+  importsOf('dev', { values: [...APP_FOLDERS, 'test/stand-ins'] }),
   {
     files: ['server/**'],
     rules: {
