@@ -13,6 +13,7 @@ import { useMarks } from '@/hooks/useMarks';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useWords } from '@/hooks/useWords';
 import { startedOn, type Day } from '@/rules/days';
+import { MIN_BALLS_FOR_LEVEL } from '@/rules/levels';
 import type { MarkColumn, MarkScope } from '@/rules/marks';
 import type { Player } from '@/rules/players';
 import { SCORER_TYPES, type ScorerType } from '@/rules/scorers';
@@ -57,6 +58,7 @@ export function MarkSheet({
     columnOf(scorer, { day, target: targets[scorer] }),
   ).filter(({ marks }) => marks.size > 0);
   const allMarks = columns.flatMap(({ marks }) => [...marks.values()]);
+  const hasLevels = allMarks.some(({ level }) => level);
   const marked = pupils.filter(({ id }) => columns.some(({ marks }) => marks.has(id)));
   const unscored = pupils.filter((pupil) => !marked.includes(pupil));
 
@@ -90,7 +92,8 @@ export function MarkSheet({
         title={t(day ? 'marks.unscoredThatDay' : 'marks.unscored', { count: unscored.length })}
         pupils={unscored}
       />
-      {!wide && allMarks.some(({ level }) => level) && <LevelLegend />}
+      {hasLevels && !wide && <LevelLegend />}
+      {!hasLevels && <Notice message={t('marks.noLevels', { min: MIN_BALLS_FOR_LEVEL })} />}
       {allMarks.some(({ strays }) => strays.length > 0) && (
         <Notice tone="clay" icon="error-outline" message={t('marks.strays')} />
       )}

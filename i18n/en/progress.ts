@@ -39,6 +39,7 @@ export const progress = {
     zoneSize: 'zone {{size}}',
     lastSessions: 'Last {{total}} sessions',
     target: 'Zone size marked',
+    noLevels: 'A level needs {{min}} balls, and thresholds that you set under “Levels”.',
     strays: 'Sessions on another zone size, or with other kinds of ball, are not counted.',
     unscored_one: '{{count}} pupil not scored on this device',
     unscored_other: '{{count}} pupils not scored on this device',

@@ -42,6 +42,7 @@ export const progress: typeof english = {
     zoneSize: 'zone {{size}}',
     lastSessions: '{{total}} derniers passages',
     target: 'Taille de zone évaluée',
+    noLevels: 'Un degré de maîtrise demande {{min}} balles, et des seuils à fixer dans « Barème ».',
     strays:
       'Les passages avec une autre taille de zone ou d’autres types de balle ne sont pas comptés.',
     unscored_one: '{{count}} élève sans passage sur cet appareil',

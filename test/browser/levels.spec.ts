@@ -46,6 +46,8 @@ test('levels show once three rising thresholds are set, and need 20 balls', asyn
   await find(page, 'threshold-veryGood').fill('66,67');
   await press(page, 'thresholds-save');
   await expectRows(page, 'sheet-row', ['Hugo 100.0 % 17 balls', 'Zoé 66.7 % 4 · Very good']);
+  const whyNoLevel = page.getByText('thresholds that you set');
+  await expect(whyNoLevel).toBeHidden();
 
   await untilStored(page, '66.67');
   await page.reload();
@@ -53,6 +55,7 @@ test('levels show once three rising thresholds are set, and need 20 balls', asyn
   await expect(find(page, 'threshold-veryGood')).toHaveValue('66.67');
   await tap(button(page, 'Stop showing levels'));
   await expectRows(page, 'sheet-row', [/^Hugo/, 'Zoé 66.7 %']);
+  await expect(whyNoLevel).toBeVisible();
 });
 
 test('an Exchanges level counts the misses, which the ratio leaves out', async ({ page }) => {
