@@ -49,7 +49,8 @@ export function zonesOf({ scorerType, deepZoneOn }: ZoneConfig): readonly ZoneId
   return zoneSwitch && !deepZoneOn ? ['half'] : zones;
 }
 
-export const bonusOf = (config: ZoneConfig, zone: ZoneId): number => config.zoneBonuses[zone] ?? 1;
+export const bonusOf = (config: Pick<ZoneConfig, 'zoneBonuses'>, zone: ZoneId): number =>
+  config.zoneBonuses[zone] ?? 1;
 
 /** A zone's opposite corners, in whole percentages of the half. */
 export function zoneCorners(config: ZoneConfig, zone: ZoneId): { from: Point; to: Point } {

@@ -6,37 +6,10 @@ import { StepperRow } from '@/components/shared/StepperRow';
 import { SwitchRow } from '@/components/shared/SwitchRow';
 import { useWords } from '@/hooks/useWords';
 import { hasLayers, LAYERS, SCORERS } from '@/rules/scorers';
-import {
-  BONUS_RANGE,
-  bonusOf,
-  COEFFICIENT_FIELDS,
-  COEFFICIENT_RANGE,
-  sizeOf,
-  zonesOf,
-} from '@/rules/zones';
+import { COEFFICIENT_FIELDS, sizeOf, zonesOf } from '@/rules/zones';
 
+import { BonusRow, CoefficientRow } from './PointsRows';
 import type { ZoneEditorProps } from './ZoneCanvas';
-
-function Coefficients({ config, onChange }: ZoneEditorProps): ReactElement {
-  const { t, format } = useWords();
-  return (
-    <Section title={t('zones.coefficients')}>
-      <RowGroup>
-        {LAYERS.map((layer) => (
-          <StepperRow
-            key={layer}
-            title={t(`kind.${layer}.button`)}
-            value={config[COEFFICIENT_FIELDS[layer]]}
-            range={COEFFICIENT_RANGE}
-            show={(value) => `×${format.number(value)}`}
-            onChange={(value) => onChange({ [COEFFICIENT_FIELDS[layer]]: value })}
-            testID={`coefficient-${layer}`}
-          />
-        ))}
-      </RowGroup>
-    </Section>
-  );
-}
 
 export function ZoneControls({ config, onChange }: ZoneEditorProps): ReactElement {
   const { t, format } = useWords();
@@ -67,21 +40,29 @@ export function ZoneControls({ config, onChange }: ZoneEditorProps): ReactElemen
           />
         )}
         {zonesOf(config).map((zone) => (
-          <StepperRow
+          <BonusRow
             key={zone}
-            title={t(`zones.bonus.${zone}`)}
+            zone={zone}
+            zoneBonuses={config.zoneBonuses}
             subtitle={size ? elsewhere : t('zones.wholeHalf')}
-            value={bonusOf(config, zone)}
-            range={BONUS_RANGE}
-            show={format.number}
-            onChange={(bonus) =>
-              onChange({ zoneBonuses: { ...config.zoneBonuses, [zone]: bonus } })
-            }
-            testID={`bonus-${zone}`}
+            onChange={onChange}
           />
         ))}
       </RowGroup>
-      {layered && <Coefficients config={config} onChange={onChange} />}
+      {layered && (
+        <Section title={t('zones.coefficients')}>
+          <RowGroup>
+            {LAYERS.map((layer) => (
+              <CoefficientRow
+                key={layer}
+                layer={layer}
+                value={config[COEFFICIENT_FIELDS[layer]]}
+                onChange={onChange}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
     </>
   );
 }
