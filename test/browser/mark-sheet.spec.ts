@@ -85,6 +85,7 @@ test('a cell opens its sessions, and Back returns to the same place with no seco
 }) => {
   await launch(page, SHEET, { ...markedClass(20), pin: PIN });
   await unlock(find(page, 'levels'));
+  await expect(find(page, 'sheet-row')).toHaveCount(20);
   const cell = find(page, 'cell-rear').last();
   await cell.scrollIntoViewIfNeeded();
   await expect(find(page, 'sheet-row').first()).not.toBeInViewport();
@@ -101,6 +102,14 @@ test('a cell opens its sessions, and Back returns to the same place with no seco
   await expect(find(page, 'chart')).toBeVisible();
   await page.goBack();
   await expect.poll(() => cell.boundingBox()).toEqual(place);
+});
+
+test('the list opens in the sliver of a window that a keyboard can leave', async ({ page }) => {
+  await page.setViewportSize({ width: 568, height: 90 });
+  await launch(page, SHEET, markedClass(4));
+  await expect(page.getByTestId('levels')).toBeAttached();
+  await page.setViewportSize(PHONE);
+  await expectWhollyInView(page, 4);
 });
 
 test('the sheet has a column for each scorer that the class in view has played', async ({
