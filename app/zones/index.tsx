@@ -1,19 +1,15 @@
-import { useReducer, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { shallow } from 'zustand/shallow';
+import { useState, type ReactElement } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import { NotFound } from '@/app/not-found';
 import type { StackScreen } from '@/app/routes';
-import { ScrollBody } from '@/components/layout/ScrollBody';
 import { GuardedScreen } from '@/components/pin/Guarded';
 import { UnsavedQuestion } from '@/components/shared/UnsavedQuestion';
 import { Button } from '@/components/ui/Button';
-import { ZoneCanvas } from '@/components/zones/ZoneCanvas';
-import { ZoneControls } from '@/components/zones/ZoneControls';
+import { ZoneForm } from '@/components/zones/ZoneForm';
 import { ZoneSaveButtons } from '@/components/zones/ZoneSaveButtons';
 import { useClassInView, useDrillsOf } from '@/hooks/useClasses';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useScreenShape } from '@/hooks/useScreenShape';
 import { useWords } from '@/hooks/useWords';
 import { joinDetails } from '@/i18n/formats';
 import { scoringKey } from '@/rules/comparison';
@@ -23,19 +19,13 @@ import { defaultConfig, type ZoneConfig } from '@/rules/zones';
 const keyOf = (configSnapshot: ZoneConfig): string =>
   scoringKey({ configSnapshot, layers: LAYERS });
 
-/** Most moves of a drag stay within one step, and draw nothing. */
-function changed(config: ZoneConfig, changes: Partial<ZoneConfig>): ZoneConfig {
-  const next = { ...config, ...changes };
-  return shallow(config, next) ? config : next;
-}
-
 function ZoneEditor({ scorer, onBack }: { scorer: ScorerType; onBack: () => void }): ReactElement {
   const { t } = useWords();
-  const { landscape } = useScreenShape();
   const { className } = useClassInView();
   const saved = useDrillsOf(className)(scorer).zones;
-  const [draft, change] = useReducer(changed, saved);
-  const guard = useLeaveGuard(keyOf(draft) !== keyOf(saved));
+  // A store, so that a drag draws the form again and not the screen around it.
+  const [draft] = useState(() => createStore(() => saved));
+  const guard = useLeaveGuard(useStore(draft, (config) => keyOf(config) !== keyOf(saved)));
 
   return (
     <>
@@ -47,21 +37,16 @@ function ZoneEditor({ scorer, onBack }: { scorer: ScorerType; onBack: () => void
           <Button
             variant="link"
             label={t('zones.reset')}
-            onPress={() => change(defaultConfig(scorer))}
+            onPress={() => draft.setState(defaultConfig(scorer))}
             testID="zones-reset"
             className="-mr-2"
           />
         }
-        footer={<ZoneSaveButtons draft={draft} onSaved={guard.leave} />}
+        footer={
+          <ZoneSaveButtons scorer={scorer} readDraft={draft.getState} onSaved={guard.leave} />
+        }
       >
-        <View className={`w-full max-w-page flex-1 self-center ${landscape ? 'flex-row' : ''}`}>
-          <View className={`flex-1 pl-4 pt-1 ${landscape ? 'pb-6' : 'pb-2 pr-4'}`}>
-            <ZoneCanvas config={draft} onChange={change} />
-          </View>
-          <ScrollBody>
-            <ZoneControls config={draft} onChange={change} />
-          </ScrollBody>
-        </View>
+        <ZoneForm draft={draft} />
       </GuardedScreen>
       <UnsavedQuestion guard={guard} />
     </>
