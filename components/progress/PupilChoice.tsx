@@ -5,7 +5,7 @@ import { ClassPicker } from '@/components/players/ClassPicker';
 import { PlayerPicker } from '@/components/players/PlayerPicker';
 import { PlayerTiles } from '@/components/players/PlayerTiles';
 import { Overline } from '@/components/ui/Text';
-import { useClassInView, useShowClassOf } from '@/hooks/useClasses';
+import { useClassInView } from '@/hooks/useClasses';
 import { useAllPlayers } from '@/hooks/usePlayers';
 import { useWords } from '@/hooks/useWords';
 import { playersOnOffer, type Player } from '@/rules/players';
@@ -20,7 +20,6 @@ export function PupilChoice({ player, onChoose }: PupilChoiceProps): ReactElemen
   const { t, say } = useWords();
   const players = useAllPlayers();
   const { className } = useClassInView();
-  useShowClassOf(player);
 
   if (player)
     return <PlayerPicker label={say.playerInClass(player)} current={player} onChoose={onChoose} />;
