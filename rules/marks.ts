@@ -1,6 +1,6 @@
 import { groupBy } from './collections';
 import { targetKey } from './comparison';
-import { dayOf, type Day } from './days';
+import { startedOn, type Day } from './days';
 import { levelOf, type Level, type Thresholds } from './levels';
 import { percent, sum, type Fraction } from './numbers';
 import { referenceKey } from './reference';
@@ -66,12 +66,8 @@ export function markColumn(
   marking: Marking,
 ): MarkColumn {
   const { day, target: wanted = '', present } = marking;
-  const played = classSessions.filter(
-    (session) =>
-      session.scorerType === scorer &&
-      hasBalls(session) &&
-      (!day || dayOf(session.startedAt) === day),
-  );
+  const period = day ? startedOn(day, classSessions) : classSessions;
+  const played = period.filter((session) => session.scorerType === scorer && hasBalls(session));
   const targets = new Map(played.map((session) => [targetKey(session), session]));
   const target = targets.has(wanted) ? wanted : referenceKey(played, present, targetKey);
   const marks = new Map<string, Mark>();
