@@ -35,11 +35,7 @@ export function OtherSessions({ session, onChoose }: OtherSessionsProps): ReactE
       ListHeaderComponent={
         <View className="gap-2 pb-3">
           <Hint>{t('compare.choose')}</Hint>
-          <PlayerPicker
-            label={joinDetails(say.player(player), player?.className)}
-            current={player}
-            onChoose={setPlayerId}
-          />
+          <PlayerPicker label={say.playerInClass(player)} current={player} onChoose={setPlayerId} />
         </View>
       }
       ListEmptyComponent={

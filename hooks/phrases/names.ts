@@ -7,7 +7,7 @@ import type { Player } from '@/rules/players';
 export interface NamePhrases {
   player(player: Player | undefined): string;
   /** "Manon R. · 4B", which tells namesakes apart. */
-  playerInClass(player: Player): string;
+  playerInClass(player: Player | undefined): string;
   /** "Manon R. & Tom B." */
   players(players: readonly (Player | undefined)[]): string;
   className(className: string): string;
@@ -19,7 +19,7 @@ export function namePhrases(t: TFunction): NamePhrases {
       if (!player) return t('players.unknown');
       return player.deleted ? `${player.name} (${t('players.deletedMark')})` : player.name;
     },
-    playerInClass: (player) => joinDetails(say.player(player), player.className),
+    playerInClass: (player) => joinDetails(say.player(player), player?.className),
     players: (players) => players.map(say.player).join(' & '),
     className: (className) => (className === NO_CLASS ? t('classes.none') : className),
   };
